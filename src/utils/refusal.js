@@ -19,3 +19,12 @@ export async function refusingAs(key, task) {
 
 /** iOS reports a full disk only in translated prose, so every failed write counts as one. */
 export const writing = (task) => refusingAs('errors.noSpace', task);
+
+/** Input that breaks a rule. `fields` holds one Refusal for each field at fault. */
+export class InvalidFields extends Error {
+  constructor(fields) {
+    super(`Invalid: ${Object.keys(fields).join(', ')}`);
+    this.name = 'InvalidFields';
+    this.fields = fields;
+  }
+}

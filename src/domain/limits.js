@@ -1,0 +1,12 @@
+export const SUMMER_COUNT = 18;
+export const MAX_INTENTIONS = 12;
+
+/** The longest text of each field, in Unicode code points after trimming. */
+export const MAX_LENGTH = {
+  firstName: 40,
+  text: 80,
+  memoryTitle: 60,
+  memoryStory: 2000,
+  title: 60,
+  note: 500,
+};
