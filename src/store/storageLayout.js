@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+import { SCHEMA_VERSION, STORED_SCHEMAS } from '../domain/schemas';
+import { range } from '../utils/lists';
+
+// Android cannot read back a value of more than about 2 MB.
+const PIECE_LENGTH = 250_000;
+
+const Count = v.pipe(v.number(), v.integer(), v.minValue(1));
+
+/** Names the live document of each collection. It stays far under iOS's 1,024 characters. */
+export const Pointer = v.object({
+  schemaVersion: v.literal(SCHEMA_VERSION),
+  documents: v.record(
+    v.picklist(['settings', ...Object.keys(STORED_SCHEMAS)]),
+    v.object({ revision: Count, pieces: v.pipe(Count, v.maxValue(10_000)), length: Count }),
+  ),
+});
+
+export const pointerKey = (journalId) => `sunkept:${journalId}:pointer`;
+
+export const keysOf = (journalId, documents) =>
+  Object.entries(documents).flatMap(([collection, { revision, pieces }]) =>
+    range(1, pieces).map((piece) => `sunkept:${journalId}:${collection}:${revision}:${piece}`),
+  );
+
+export const journalOfKey = (key) => /^sunkept:([^:]+):/.exec(key)?.[1];
+
+export const fileName = (journalId, rest) => `${journalId}_${rest}`;
+
+export const journalOfFile = (name) => /^(\d+-[a-z\d]*)_/.exec(name)?.[1];
+
+const sequenceOf = (journalId) => parseInt(journalId, 10) || 0;
+
+export const journalsIn = (keys) =>
+  [...new Set(keys.map(journalOfKey).filter(Boolean))].sort(
+    (a, b) => sequenceOf(a) - sequenceOf(b),
+  );
+
+/** The random part tells it from a journal whose keys were wiped and whose files remain. */
+export const journalIdAfter = (latest) =>
+  `${sequenceOf(latest) + 1}-${Math.random().toString(36).slice(2, 10)}`;
+
+/** No piece starts with half a surrogate pair, or with what a reader may drop as a byte order mark. */
+export function splitDocument(text) {
+  const pieces = [];
+  for (let start = 0, end; start < text.length; start = end) {
+    end = start + PIECE_LENGTH;
+    while (end > start + 1 && /[\udc00-\udfff\ufeff]/.test(text.charAt(end))) end -= 1;
+    pieces.push(text.slice(start, end));
+  }
+  return pieces;
+}
