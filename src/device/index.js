@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import { Linking, useWindowDimensions } from 'react-native';
+
+import { DateInput } from './DateInput';
+import { files } from './files';
+import { clearInbox } from './leftovers';
+import { photos } from './photos';
+import { pickDocument } from './pickDocument';
+import { printToFile } from './printToFile';
+import { requireWholeJpeg } from './requireWholeJpeg';
+import { share } from './share';
+
+const useTextScale = () => useWindowDimensions().fontScale;
+
+/** Everything that the app asks of the phone. docs/phone-checks.md lists the native calls. */
+export function createPhoneDevice() {
+  return {
+    newId: randomUUID,
+    files,
+    photos: {
+      ...photos,
+      shrink: (uri, options) => photos.shrink(uri, options).then(requireWholeJpeg),
+    },
+    pickDocument: () => pickDocument().finally(clearInbox),
+    share,
+    printToFile,
+    openSettings: () => Linking.openSettings(),
+    useTextScale,
+    DateInput,
+  };
+}
