@@ -12,14 +12,7 @@ export const isNewerFormat = (document) => document?.schemaVersion > SCHEMA_VERS
 
 // A rule's message is the translation key that a form shows at the field.
 const text = (field) =>
-  v.pipe(
-    v.string(),
-    v.trim(),
-    v.check(
-      (value) => value.length <= MAX_LENGTH[field] || [...value].length <= MAX_LENGTH[field],
-      'errors.tooLong',
-    ),
-  );
+  v.pipe(v.string(), v.trim(), v.maxCodePoints(MAX_LENGTH[field], 'errors.tooLong'));
 const requiredText = (field, message) => v.pipe(text(field), v.nonEmpty(message));
 
 const Id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(200));
