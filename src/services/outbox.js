@@ -18,6 +18,7 @@ export async function shareFile({ device }, { name, mimeType, write }) {
     );
     if (outcome === 'unavailable') throw new Refusal('errors.cannotShare');
   } finally {
-    if (outcome !== 'handedOver') await writing(() => outbox.remove(name));
+    // A file that resists must not hide how sharing went. The next launch tries it again.
+    if (outcome !== 'handedOver') await Promise.allSettled([outbox.remove(name)]);
   }
 }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { assertSound, emptyRecords, photosIn } from '../domain/records';
 import { createQueue } from '../utils/queue';
 import { Refusal, writing } from '../utils/refusal';
-import { findSetAside } from './setAside';
+import { openingState } from './opening';
 import { fileName } from './storageLayout';
 import { createUpkeep } from './upkeep';
 
@@ -11,6 +11,7 @@ export function createJournal({ repository, device, hemisphere }) {
   const store = createStore(() => ({
     status: 'opening', // Then 'ready' or 'unreadable'.
     journalId: null,
+    documents: {}, // Where the repository holds each collection.
     ...emptyRecords(hemisphere),
     // Ahead of settings.selectedChildId, so that a full disk does not stop a parent from reading.
     shownChildId: null,
@@ -23,23 +24,12 @@ export function createJournal({ repository, device, hemisphere }) {
     store,
     files: device.files,
     photosAreLeased: () => leases.size > 0,
-    clearJournals: (ids) => inTurn(() => repository.clear(ids)),
+    clearKeys: (...which) => inTurn(() => repository.clear(...which)),
   });
 
   const opened = inTurn(async () => {
-    try {
-      const loaded = await repository.load();
-      store.setState({
-        ...loaded.records,
-        setAside: await findSetAside(device.files, loaded),
-        status: 'ready',
-        journalId: loaded.journalId,
-        shownChildId: loaded.records.settings?.selectedChildId,
-      });
-      upkeep.soon();
-    } catch {
-      store.setState({ status: 'unreadable' });
-    }
+    store.setState(await openingState(repository, device.files));
+    upkeep.afterLaunch();
   });
 
   /**
@@ -53,33 +43,37 @@ export function createJournal({ repository, device, hemisphere }) {
       const entries = Object.entries(edit(before)).filter(([name, next]) => next !== before[name]);
       const changes = Object.fromEntries(entries);
       assertSound(before, changes);
-      await writing(async () => {
+      const documents = await writing(async () => {
         for (const [collection, records] of entries) await repository.save(collection, records);
-        await repository.commit();
+        return repository.commit();
       });
       if (changes.children && changes.settings) {
         changes.shownChildId = changes.settings.selectedChildId;
       }
-      store.setState(changes);
+      for (const staged of leases) {
+        for (const name of photosIn({ ...before, ...changes })) staged.delete(name);
+      }
       upkeep.soon();
+      store.setState({ ...changes, documents });
     });
 
   /** Until a lease ends no photo is deleted, so its holder can read photos and stage new ones. */
   function leasePhotos() {
-    const staged = [];
+    const staged = new Set();
     leases.add(staged);
     return {
       async newName(extension) {
         // An empty commit stores a new journal, whose files would otherwise look like a wiped one's.
-        if (!staged.length) await change(() => ({}));
-        staged.push(fileName(store.getState().journalId, `${device.newId()}.${extension}`));
-        return staged.at(-1);
+        if (!staged.size) await change(() => ({}));
+        const name = fileName(store.getState().journalId, `${device.newId()}.${extension}`);
+        staged.add(name);
+        return name;
       },
       /** Removes each staged photo that no commit took. One that resists is left to the upkeep. */
       async end() {
-        const kept = new Set(photosIn(store.getState()));
-        const unused = staged.splice(0).filter((name) => !kept.has(name));
-        await Promise.allSettled(unused.map((name) => device.files.photos.remove(name)));
+        // An edit that is still waiting may be about to take one.
+        await inTurn(() => undefined);
+        await Promise.allSettled([...staged].map((name) => device.files.photos.remove(name)));
         leases.delete(staged);
         upkeep.soon();
       },

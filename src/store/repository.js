@@ -3,22 +3,26 @@ import { soundRecords } from '../domain/records';
 import { isNewerFormat, SCHEMA_VERSION } from '../domain/schemas';
 import { jsonIn } from '../utils/json';
 import {
+  INLINE_LENGTH,
   journalIdAfter,
   journalOfKey,
-  journalsIn,
   keysOf,
+  oldestFirst,
   Pointer,
   pointerKey,
+  revisionOf,
   splitDocument,
 } from './storageLayout';
+
+const FILLER = ' '.repeat(INLINE_LENGTH + 1);
 
 const readPointer = async (storage, journalId) =>
   jsonIn(await storage.getItem(pointerKey(journalId)));
 
-/** A journal's pointer and records, or null when they cannot be understood. */
-async function readJournal(storage, journalId) {
+/** A journal's documents and records, or null when they are damaged or have lost a commit. */
+async function readJournal(storage, journalId, knownRevision = 0) {
   const pointer = await readPointer(storage, journalId);
-  if (!v.is(Pointer, pointer)) return null;
+  if (!v.is(Pointer, pointer) || revisionOf(pointer.documents) < knownRevision) return null;
   const collections = await Promise.all(
     Object.entries(pointer.documents).map(async ([collection, stored]) => {
       const keys = keysOf(journalId, { [collection]: stored });
@@ -40,53 +44,88 @@ export function createRepository(storage) {
   let live = null; // The pointer's documents, once there is a pointer.
   let staged = {};
   let revision = 0;
-  let stale = [];
+  // iOS keeps a failed write in memory, where reading cannot tell it from one that is on disk.
+  let diskInDoubt = false;
+  const recordsOf = new WeakMap();
 
-  const writePointer = (documents) =>
-    storage.setItem(
-      pointerKey(journalId),
-      JSON.stringify({ schemaVersion: SCHEMA_VERSION, documents }),
-    );
-
-  /** Unused keys do no harm, so those that resist are tried again after the next commit. */
-  async function discard(keys) {
-    try {
-      if (keys.length) await storage.multiRemove(keys);
-    } catch {
-      stale.push(...keys);
-    }
+  async function writePointer(documents) {
+    const pointer = JSON.stringify({ schemaVersion: SCHEMA_VERSION, documents });
+    diskInDoubt = true;
+    await storage.setItem(pointerKey(journalId), pointer);
+    diskInDoubt = false;
+    live = documents;
   }
 
-  function unstage() {
-    const keys = keysOf(journalId, staged);
-    staged = {};
-    return keys;
+  /** iOS can remove a long value's file only once its manifest lists that file. */
+  const listFiles = (keys) => keys.length && storage.multiSet(keys.map((key) => [key, FILLER]));
+
+  /** Removes the keys of `otherIds`, and those of the open journal that are not in use. */
+  async function sweep(otherIds = []) {
+    if (diskInDoubt && live) await writePointer(live);
+    const owners = [journalId, ...otherIds];
+    const used = new Set([live ?? {}, staged].flatMap((some) => keysOf(journalId, some)));
+    if (live) used.add(pointerKey(journalId));
+    const keys = await storage.getAllKeys();
+    const unused = keys.filter((key) => owners.includes(journalOfKey(key)) && !used.has(key));
+    if (!unused.length) return;
+    diskInDoubt = true;
+    await storage.multiRemove(unused);
+    diskInDoubt = false;
   }
+
+  // Unused keys do not change how a commit went. The next commit or `clear` tries them again.
+  const trySweep = () => Promise.allSettled([sweep()]);
 
   function assertLoaded() {
     // On iOS, any write after a failed read drops the key that could not be read.
     if (!journalId) throw new Error('The store was not read, so it must not be written.');
   }
 
-  /** A journal starts with its pointer, so that documents without one always mean damage. */
-  async function claim() {
+  async function staging(task) {
     assertLoaded();
-    if (live) return;
-    await writePointer({});
-    live = {};
+    try {
+      // A journal starts with its pointer, so that documents without one always mean damage.
+      if (!live) await writePointer({});
+      await task();
+    } catch (error) {
+      staged = {};
+      await trySweep();
+      throw error;
+    }
+  }
+
+  async function stage(collection, records) {
+    const text = JSON.stringify(records);
+    const pieces = splitDocument(collection, text);
+    revision += 1;
+    const fresh = { revision, pieces: pieces.length, length: text.length };
+    const keys = keysOf(journalId, { [collection]: fresh });
+    await listFiles(keys.filter((_, at) => pieces[at].length > INLINE_LENGTH));
+    await storage.multiSet(keys.map((key, at) => [key, pieces[at]]));
+    staged[collection] = fresh;
+    recordsOf.set(fresh, records);
+  }
+
+  /** Android can delete its database while the app runs. What it lost is still in memory. */
+  async function stageWhatIsMissing() {
+    const present = new Set(await storage.getAllKeys());
+    for (const [collection, stored] of Object.entries({ ...live, ...staged })) {
+      if (keysOf(journalId, { [collection]: stored }).every((key) => present.has(key))) continue;
+      await stage(collection, recordsOf.get(stored));
+    }
   }
 
   return {
     /**
      * Opens the latest journal. When that cannot be understood, it is left as it is and an empty
-     * one takes its place. `others` lists every journal but the open one.
+     * one takes its place. `others` lists every journal but the open one. `knownRevisions` says,
+     * by id, how far each journal is known to have come.
      */
-    async load() {
+    async load(knownRevisions = {}) {
       journalId = null;
-      const keys = await storage.getAllKeys();
-      const ids = journalsIn(keys);
+      const ids = oldestFirst((await storage.getAllKeys()).map(journalOfKey));
       const latest = ids.at(-1);
-      const found = latest && (await readJournal(storage, latest));
+      const found = latest && (await readJournal(storage, latest, knownRevisions[latest]));
       const others = await Promise.all(
         (found ? ids.slice(0, -1) : ids).map(async (id) => ({
           id,
@@ -94,65 +133,37 @@ export function createRepository(storage) {
         })),
       );
 
-      journalId = found ? latest : journalIdAfter(latest);
-      live = found ? found.documents : null;
+      const { documents, records } = found || { documents: {}, records: soundRecords({}) };
+      journalId = found ? latest : journalIdAfter([...ids, ...Object.keys(knownRevisions)]);
+      live = found ? documents : null;
       staged = {};
-      stale = [];
-      revision = Math.max(0, ...Object.values(live ?? {}).map((stored) => stored.revision));
-      const used = new Set([pointerKey(journalId), ...keysOf(journalId, live ?? {})]);
-      await discard(keys.filter((key) => journalOfKey(key) === journalId && !used.has(key)));
-      return { journalId, records: found ? found.records : soundRecords({}), others };
+      revision = revisionOf(documents);
+      for (const [name, stored] of Object.entries(documents)) recordsOf.set(stored, records[name]);
+      return { journalId, documents, records, others };
     },
 
-    async save(collection, records) {
-      await claim();
-      const text = JSON.stringify(records);
-      const pieces = splitDocument(text);
-      revision += 1;
-      const fresh = { [collection]: { revision, pieces: pieces.length, length: text.length } };
-      if (staged[collection])
-        stale.push(...keysOf(journalId, { [collection]: staged[collection] }));
-      Object.assign(staged, fresh);
-      try {
-        await storage.multiSet(keysOf(journalId, fresh).map((key, at) => [key, pieces[at]]));
-      } catch (error) {
-        await discard(unstage());
-        throw error;
-      }
-    },
+    save: (collection, records) => staging(() => stage(collection, records)),
 
+    /** Returns the `documents` that are live now. */
     async commit() {
-      await claim();
-      const next = { ...live, ...staged };
-      const fresh = unstage();
-      if (!fresh.length) return;
-      try {
-        await writePointer(next);
-      } catch (error) {
-        // iOS keeps the failed pointer in memory, and its next write would persist it. Until the
-        // old one is back, the documents of both must stay.
-        stale.push(...fresh);
-        await writePointer(live);
-        await discard(stale.splice(0));
-        throw error;
-      }
-      const used = new Set(keysOf(journalId, next));
-      stale.push(...keysOf(journalId, live).filter((key) => !used.has(key)));
-      live = next;
-      await discard(stale.splice(0));
+      await staging(async () => {
+        await stageWhatIsMissing();
+        if (Object.keys(staged).length) await writePointer({ ...live, ...staged });
+      });
+      staged = {};
+      await trySweep();
+      return live;
     },
 
-    /** Removes the keys of other journals by their ids. With no argument, removes every journal. */
-    async clear(journalIds) {
+    /** Removes these other journals, and any unused key. With no argument, removes every journal. */
+    async clear(journalIds, unlistedKeys = []) {
       assertLoaded();
-      const keys = await storage.getAllKeys();
-      const ids = journalIds ?? journalsIn(keys);
-      const doomed = keys.filter((key) => ids.includes(journalOfKey(key)));
-      if (doomed.length) await storage.multiRemove(doomed);
-      if (ids.includes(journalId)) {
-        live = null;
-        staged = {};
-      }
+      // When iOS wipes itself it only forgets its keys: the files of long values stay.
+      await listFiles(unlistedKeys);
+      if (journalIds) return sweep(journalIds);
+      live = null;
+      staged = {};
+      return sweep(oldestFirst((await storage.getAllKeys()).map(journalOfKey)));
     },
   };
 }

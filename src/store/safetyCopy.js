@@ -1,40 +1,61 @@
+import * as v from 'valibot';
 import { familyRecords, soundRecords } from '../domain/records';
 import { isNewerFormat, SCHEMA_VERSION } from '../domain/schemas';
 import { jsonIn } from '../utils/json';
-import { fileName, journalOfFile } from './storageLayout';
+import { fileName, journalOfFile, Pointer, revisionOf } from './storageLayout';
 
+// A copy is named after the revision that it holds.
 const numberOf = (name) => Number(/_(\d+)\.json$/.exec(name)?.[1] ?? 0);
 
-const newestFirst = (names, journalIds) =>
-  names
-    .filter((name) => journalIds.includes(journalOfFile(name)))
-    .sort((a, b) => numberOf(b) - numberOf(a));
+const inOrder = (names) => names.filter(journalOfFile).sort((a, b) => numberOf(a) - numberOf(b));
 
-/** Overwriting a file is not atomic, so a new copy is whole before the older ones go. */
+/** The names of a journal's copies, oldest first. */
+export const copiesOf = (names, journalId) =>
+  inOrder(names).filter((name) => journalOfFile(name) === journalId);
+
+/** The latest revision of each journal of which a copy was begun. */
+export const copiedRevisions = (names) =>
+  Object.fromEntries(inOrder(names).map((name) => [journalOfFile(name), numberOf(name)]));
+
+/**
+ * Overwriting a file is not atomic, so each copy is a new file. Returns what it holds, with its
+ * `name`. A journal with no child needs no file.
+ */
 export async function writeSafetyCopy(folder, state) {
-  const { journalId, adopted, children } = state;
-  const older = newestFirst(await folder.list(), [journalId, ...adopted]);
-  if (children.length) {
-    const name = fileName(journalId, `${numberOf(older[0]) + 1}.json`);
-    const copy = { schemaVersion: SCHEMA_VERSION, ...familyRecords(state), adopted };
-    try {
-      await folder.writeText(name, JSON.stringify(copy));
-    } catch (error) {
-      await folder.remove(name);
-      throw error;
-    }
+  const { journalId, documents, adopted, children } = state;
+  const copy = { schemaVersion: SCHEMA_VERSION, documents, ...familyRecords(state), adopted };
+  if (!children.length) return copy;
+  const name = fileName(journalId, `${revisionOf(documents)}.json`);
+  try {
+    await folder.writeText(name, JSON.stringify(copy));
+  } catch (error) {
+    await folder.remove(name);
+    throw error;
   }
-  for (const name of older.reverse()) await folder.remove(name);
+  return { ...copy, name };
 }
 
-/** A journal's newest whole copy as `{records}`, `{newer: true}` for a later format, or `{}`. */
-export async function readSafetyCopy(folder, journalId) {
-  for (const name of newestFirst(await folder.list(), [journalId])) {
+/** What `understand` makes of the newest of a journal's copies that it does not reject. */
+async function readNewest(folder, journalId, understand) {
+  for (const name of copiesOf(await folder.list(), journalId).reverse()) {
     // A copy that was cut inside a character cannot even be read as text.
-    const copy = await folder.readText(name).then(jsonIn, () => undefined);
+    const found = understand(await folder.readText(name).then(jsonIn, () => undefined), name);
+    if (found) return found;
+  }
+  return null;
+}
+
+/** A journal's newest copy as `writeSafetyCopy` returned it, or null. Its records are not checked. */
+export const lastWrittenCopy = (folder, journalId) =>
+  readNewest(folder, journalId, (copy, name) => {
+    const isWhole = v.is(Pointer, copy) && Object.values(familyRecords(copy)).every(Boolean);
+    return isWhole && copy.adopted && { ...copy, name };
+  });
+
+/** A journal's newest sound copy as `{records}`, `{newer: true}` for a later format, or null. */
+export const readSafetyCopy = (folder, journalId) =>
+  readNewest(folder, journalId, (copy) => {
     if (isNewerFormat(copy)) return { newer: true };
     const records = copy?.schemaVersion === SCHEMA_VERSION && soundRecords(copy);
-    if (records?.settings) return { records };
-  }
-  return {};
-}
+    return records?.settings && { records };
+  });

@@ -5,9 +5,12 @@ import { range } from '../utils/lists';
 // Android cannot read back a value of more than about 2 MB.
 const PIECE_LENGTH = 250_000;
 
+/** iOS keeps a value up to this long in its manifest, and a longer one in a file of its own. */
+export const INLINE_LENGTH = 1024;
+
 const Count = v.pipe(v.number(), v.integer(), v.minValue(1));
 
-/** Names the live document of each collection. It stays far under iOS's 1,024 characters. */
+/** Names the live document of each collection. It stays far under INLINE_LENGTH. */
 export const Pointer = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION),
   documents: v.record(
@@ -23,6 +26,10 @@ export const keysOf = (journalId, documents) =>
     range(1, pieces).map((piece) => `sunkept:${journalId}:${collection}:${revision}:${piece}`),
   );
 
+/** Grows with every commit. */
+export const revisionOf = (documents) =>
+  Math.max(0, ...Object.values(documents).map(({ revision }) => revision));
+
 export const journalOfKey = (key) => /^sunkept:([^:]+):/.exec(key)?.[1];
 
 export const fileName = (journalId, rest) => `${journalId}_${rest}`;
@@ -31,20 +38,20 @@ export const journalOfFile = (name) => /^(\d+-[a-z\d]*)_/.exec(name)?.[1];
 
 const sequenceOf = (journalId) => parseInt(journalId, 10) || 0;
 
-export const journalsIn = (keys) =>
-  [...new Set(keys.map(journalOfKey).filter(Boolean))].sort(
-    (a, b) => sequenceOf(a) - sequenceOf(b),
-  );
+export const oldestFirst = (journalIds) =>
+  [...new Set(journalIds.filter(Boolean))].sort((a, b) => sequenceOf(a) - sequenceOf(b));
 
-/** The random part tells it from a journal whose keys were wiped and whose files remain. */
-export const journalIdAfter = (latest) =>
-  `${sequenceOf(latest) + 1}-${Math.random().toString(36).slice(2, 10)}`;
+/** The random part tells it from a journal that could not be seen when it was named. */
+export const journalIdAfter = (journalIds) =>
+  `${sequenceOf(oldestFirst(journalIds).at(-1)) + 1}-${Math.random().toString(36).slice(2, 10)}`;
 
 /** No piece starts with half a surrogate pair, or with what a reader may drop as a byte order mark. */
-export function splitDocument(text) {
+export function splitDocument(collection, text) {
+  // Drafts change faster than the safety copy notes their keys, so they must never get a file.
+  const length = collection === 'drafts' ? INLINE_LENGTH : PIECE_LENGTH;
   const pieces = [];
   for (let start = 0, end; start < text.length; start = end) {
-    end = start + PIECE_LENGTH;
+    end = start + length;
     while (end > start + 1 && /[\udc00-\udfff\ufeff]/.test(text.charAt(end))) end -= 1;
     pieces.push(text.slice(start, end));
   }

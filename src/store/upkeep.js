@@ -1,44 +1,67 @@
 import { photosIn } from '../domain/records';
 import { RECORD_LISTS } from '../domain/schemas';
 import { createQueue } from '../utils/queue';
-import { writeSafetyCopy } from './safetyCopy';
-import { journalOfFile } from './storageLayout';
+import { copiesOf, lastWrittenCopy, writeSafetyCopy } from './safetyCopy';
+import { journalOfFile, keysOf } from './storageLayout';
 
-// Long enough for the screen to show an edit first.
-const DELAY_MS = 200;
+// Long enough for the screen to be drawn first.
+const AFTER_EDIT_MS = 200;
+const AFTER_LAUNCH_MS = 800;
 
-const needsNewCopy = (copied, state) =>
-  !copied ||
-  [...RECORD_LISTS, 'adopted'].some((list) => copied[list] !== state[list]) ||
-  ['hemisphere', 'language'].some((name) => copied.settings[name] !== state.settings[name]);
+const isCurrent = (copy, { documents, settings }) =>
+  copy &&
+  [...RECORD_LISTS, 'adopted'].every(
+    (list) => copy.documents[list]?.revision === documents[list]?.revision,
+  ) &&
+  ['hemisphere', 'language'].every((name) => copy.settings[name] === settings[name]);
 
 /**
  * What follows a commit: write the safety copy, and only then delete the photos that went. It
  * touches nothing of a set-aside journal. A failure sets `upkeepFailed`, and the work is done
  * again after the next edit and at the next launch.
  */
-export function createUpkeep({ store, files, photosAreLeased, clearJournals }) {
+export function createUpkeep({ store, files: { safety, photos }, photosAreLeased, clearKeys }) {
   const inTurn = createQueue();
-  let copied = null;
+  let copy = null; // The newest whole one. Nothing that it needs is removed.
   let timer = null;
 
-  async function refreshCopy() {
+  async function refreshCopy(journalId) {
+    copy ??= await lastWrittenCopy(safety, journalId);
     const state = store.getState();
-    if (!needsNewCopy(copied, state)) return;
-    await writeSafetyCopy(files.safety, state);
-    if (state.adopted.length && state.adopted !== copied?.adopted) {
-      await clearJournals(state.adopted);
-    }
-    copied = state;
+    if (!isCurrent(copy, state)) copy = await writeSafetyCopy(safety, state);
   }
 
-  async function sweepPhotos() {
-    const names = await files.photos.list();
+  async function removeOtherCopies(journalId) {
+    const names = (await safety.list()).filter((name) => name !== copy.name);
+    for (const id of [...copy.adopted, journalId]) {
+      const others = copiesOf(names, id);
+      // After a wipe, an adopted journal's copy is the last record of where it was stored.
+      const last = id !== journalId && others.length && (await lastWrittenCopy(safety, id));
+      if (last) await clearKeys([id], keysOf(id, last.documents));
+      for (const name of others) await safety.remove(name);
+    }
+  }
+
+  async function sweepPhotos(journalId) {
+    const names = await photos.list();
     if (photosAreLeased()) return;
-    const owners = [copied.journalId, ...copied.adopted];
-    const kept = new Set([...photosIn({ summers: copied.summers }), ...photosIn(store.getState())]);
+    const owners = [journalId, ...copy.adopted];
+    const kept = new Set([...photosIn(copy), ...photosIn(store.getState())]);
     for (const name of names) {
-      if (owners.includes(journalOfFile(name)) && !kept.has(name)) await files.photos.remove(name);
+      if (owners.includes(journalOfFile(name)) && !kept.has(name)) await photos.remove(name);
+    }
+  }
+
+  async function keepUp(journalId) {
+    try {
+      await refreshCopy(journalId);
+    } finally {
+      // Also beside an older copy: what a killed import left may be what fills the disk.
+      if (copy) {
+        await removeOtherCopies(journalId);
+        await sweepPhotos(journalId);
+        await clearKeys(copy.adopted);
+      }
     }
   }
 
@@ -46,21 +69,17 @@ export function createUpkeep({ store, files, photosAreLeased, clearJournals }) {
     clearTimeout(timer);
     timer = null;
     return inTurn(async () => {
-      if (store.getState().status !== 'ready') return;
-      try {
-        await refreshCopy();
-        await sweepPhotos();
-        if (store.getState().upkeepFailed) store.setState({ upkeepFailed: false });
-      } catch {
-        store.setState({ upkeepFailed: true });
-      }
+      const { status, journalId } = store.getState();
+      if (status !== 'ready') return;
+      const [outcome] = await Promise.allSettled([keepUp(journalId)]);
+      const upkeepFailed = outcome.status === 'rejected';
+      if (upkeepFailed !== store.getState().upkeepFailed) store.setState({ upkeepFailed });
     });
   }
 
-  return {
-    run,
-    soon() {
-      timer ??= setTimeout(run, DELAY_MS);
-    },
+  const runIn = (delay) => () => {
+    timer ??= setTimeout(run, delay);
   };
+
+  return { run, soon: runIn(AFTER_EDIT_MS), afterLaunch: runIn(AFTER_LAUNCH_MS) };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal, refusingAs } from '../../../src/utils/refusal';
 import { sizeOfImage } from './jpeg';
 
 /** The device on files in memory. Libraries leave their copies under `cache/`. */
@@ -76,8 +77,9 @@ export function createDevice(disk, world, { bind }) {
     try {
       write(path, bytes);
     } catch (error) {
+      if (!(error instanceof Error)) throw error;
       // Android ignores a failed encode, and hands over half a file.
-      if (world.platform === 'ios' || !(error instanceof Error)) throw error;
+      if (world.platform === 'ios') throw new Refusal('errors.noSpace');
     }
     return {
       uri: uriOf(path),
@@ -94,6 +96,12 @@ export function createDevice(disk, world, { bind }) {
     return world.platform === 'ios' ? 'closed' : 'handedOver';
   }
 
+  const photos = bind({
+    pick: () => leaveCopy('ImagePicker', world.offers.photos.shift()),
+    shrink,
+    clearCache: () => pathsIn('imageCache').forEach(remove),
+  });
+
   return {
     newId: randomUUID,
     files: {
@@ -106,11 +114,7 @@ export function createDevice(disk, world, { bind }) {
         clearLeftovers: () => pathsIn('cache').forEach(remove),
       }),
     },
-    photos: bind({
-      pick: () => leaveCopy('ImagePicker', world.offers.photos.shift()),
-      shrink,
-      clearCache: () => pathsIn('imageCache').forEach(remove),
-    }),
+    photos: { ...photos, pick: () => refusingAs('errors.photoUnavailable', photos.pick) },
     ...bind({
       pickDocument: () => leaveCopy('DocumentPicker', world.offers.documents.shift()),
       share,

@@ -22,10 +22,11 @@ export function createIosStorage(disk) {
       return [];
     }
 
-    // The library removes a file only for a key that it lists, and ignores a failure to.
+    // Only a listed key loses its file. The library would not report a failure, so none is made.
     function removeFile(key) {
       if (manifest.get(key) !== IN_FILE) return;
-      if (disk.write(`remove value ${key}`)) valueFiles.delete(key);
+      disk.write(`remove value ${key}`);
+      valueFiles.delete(key);
       cache.delete(key);
     }
 
