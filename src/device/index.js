@@ -7,7 +7,6 @@ import { clearInbox } from './leftovers';
 import { photos } from './photos';
 import { pickDocument } from './pickDocument';
 import { printToFile } from './printToFile';
-import { requireWholeJpeg } from './requireWholeJpeg';
 import { share } from './share';
 
 const useTextScale = () => useWindowDimensions().fontScale;
@@ -17,10 +16,7 @@ export function createPhoneDevice() {
   return {
     newId: randomUUID,
     files,
-    photos: {
-      ...photos,
-      shrink: (uri, options) => photos.shrink(uri, options).then(requireWholeJpeg),
-    },
+    photos,
     pickDocument: () => pickDocument().finally(clearInbox),
     share,
     printToFile,
