@@ -2,6 +2,7 @@ import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { MAX_LENGTH } from '../../../src/domain/limits';
 import { LANGUAGES } from '../../../src/i18n/languages';
+import { BACKUP_LIMITS } from '../../../src/services/backup/limits';
 import { createScratchProject, linkedAndroidManifests } from './scratchProject';
 
 const project = createScratchProject('android');
@@ -70,7 +71,7 @@ test('the store has room for the largest journal twice over', () => {
   const [, megabytes] = project
     .read('gradle.properties')
     .match(/^AsyncStorage_db_size_in_MB=(\d+)$/m);
-  expect(megabytes * 2 ** 20).toBeGreaterThan(2 * 50_000 * recordBytes);
+  expect(megabytes * 2 ** 20).toBeGreaterThan(2 * BACKUP_LIMITS.records * recordBytes);
 });
 
 test('the back button reaches the app', () => {
