@@ -1,16 +1,21 @@
 import { openFolder } from './folder';
 
+// Reads the object URL by ranges, because `response.blob()` would copy the whole file first.
 async function openReader(uri) {
-  const blob = await (await fetch(uri)).blob();
+  const { headers, body } = await fetch(uri);
+  await body.cancel();
+  const size = Number(headers.get('Content-Length'));
   let offset = 0;
   return {
-    size: blob.size,
+    size,
     async read(length) {
-      const piece = blob.slice(offset, offset + length);
-      offset += piece.size;
+      const start = offset;
+      offset = Math.min(size, start + length);
+      if (offset === start) return new Uint8Array();
+      const piece = await fetch(uri, { headers: { Range: `bytes=${start}-${offset - 1}` } });
       return new Uint8Array(await piece.arrayBuffer());
     },
-    // A blob holds nothing open.
+    // Nothing is held open between reads.
     close: async () => {},
   };
 }

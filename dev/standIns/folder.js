@@ -1,3 +1,13 @@
+const bytesOf = (base64) => Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+
+const base64Of = (file) =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result.split(',')[1]);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(file);
+  });
+
 /** A folder in the browser's private file system, with the methods of src/device/folder.js. */
 export async function openFolder(root, folderName) {
   const directory = await root.getDirectoryHandle(folderName, { create: true });
@@ -38,13 +48,13 @@ export async function openFolder(root, folderName) {
   }
 
   return {
-    uri: (name) => urls.get(name),
+    uri: (name) => urls.get(name) ?? `blob:${window.location.origin}/missing`,
     list,
     remove,
     readText: async (name) => (await read(name)).text(),
-    readBase64: async (name) => new Uint8Array(await (await read(name)).arrayBuffer()).toBase64(),
+    readBase64: async (name) => base64Of(await read(name)),
     writeText: write,
-    writeBase64: async (name, base64) => write(name, Uint8Array.fromBase64(base64)),
+    writeBase64: async (name, base64) => write(name, bytesOf(base64)),
     copyIn: async (uri, name) => write(name, await (await fetch(uri)).blob()),
     openWriter,
   };
