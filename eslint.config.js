@@ -63,7 +63,11 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'navigator', 'fetch'],
       'i18next/no-literal-string': [
         'error',
-        { mode: 'jsx-only', 'jsx-attributes': { include: SPOKEN_PROPS } },
+        {
+          mode: 'jsx-only',
+          callees: { exclude: ['t', 'fieldOf', 'require'] },
+          'jsx-attributes': { include: SPOKEN_PROPS },
+        },
       ],
     },
   },

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
+import { TOUCH } from '../../utils/tokens';
+import Type from './Type';
+
+export default function PageTitle({ title, caption, children }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Type role="heading" kind={useLargeText() ? 'heading' : 'title'}>
+          {title}
+        </Type>
+        {caption && (
+          <Type kind="caption" tone="muted">
+            {caption}
+          </Type>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1 },
+});

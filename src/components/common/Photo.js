@@ -1,0 +1,54 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '../../hooks/useApp';
+import Icon from './Icon';
+
+/**
+ * A kept photo, decoded at the size that it is shown unless `whole` asks for every pixel. It is
+ * never cached on disk, where it would outlive its deletion. With no `label` it is decoration.
+ */
+export default function Photo({ name, label, fit = 'cover', whole, onSize, style }) {
+  const { t } = useTranslation();
+  const uri = useApp().device.files.photos.uri(name);
+  const [failedUri, setFailedUri] = useState();
+
+  if (uri === failedUri) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={t('memory.photoMissing')}
+        style={[styles.frame, style]}
+      >
+        <Icon name="image-outline" size={28} tone="muted" />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.frame, style]}>
+      <Image
+        source={{ uri }}
+        accessible={Boolean(label)}
+        accessibilityLabel={label ?? ''}
+        contentFit={fit}
+        cachePolicy="memory"
+        allowDownscaling={!whole}
+        enforceEarlyResizing={!whole}
+        onLoad={onSize && (({ source }) => onSize(source))}
+        onError={() => setFailedUri(uri)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

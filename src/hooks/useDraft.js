@@ -1,0 +1,55 @@
+import { useRef, useState } from 'react';
+import { dropDraft, keepDraft } from '../services/drafts';
+import { findById } from '../utils/lists';
+import { useApp } from './useApp';
+import { useLastChance } from './useLastChance';
+import { sayFailure } from './useSnack';
+import { useValues } from './useValues';
+
+const WRITE_EVERY_MS = 400;
+
+/** A form's values, kept on the phone as they are typed, apart from the saved record. */
+export function useDraft({ id, childId, saved }) {
+  const app = useApp();
+  const [found] = useState(() => findById(app.journal.store.getState().drafts, id));
+  const form = useValues(saved, found?.values);
+  const unwritten = useRef(null);
+  const timer = useRef(null);
+
+  function takeUnwritten() {
+    const values = unwritten.current;
+    clearTimeout(timer.current);
+    timer.current = null;
+    unwritten.current = null;
+    return values;
+  }
+
+  const write = (values) => values && keepDraft(app, { id, childId, values }).catch(sayFailure);
+  const flush = () => write(takeUnwritten());
+  useLastChance(flush);
+
+  return {
+    ...form,
+    wasRestored: Boolean(found),
+    flush,
+    change(name, value) {
+      form.change(name, value);
+      unwritten.current = { ...form.values, ...unwritten.current, [name]: value };
+      timer.current ??= setTimeout(flush, WRITE_EVERY_MS);
+    },
+    /** Runs a save, which clears the draft in its own commit. If it fails, the draft is kept. */
+    async saveWith(save) {
+      const values = takeUnwritten();
+      try {
+        return await save(form.values);
+      } catch (error) {
+        write(values);
+        throw error;
+      }
+    },
+    discard() {
+      takeUnwritten();
+      dropDraft(app, id).catch(sayFailure);
+    },
+  };
+}
