@@ -47,6 +47,8 @@ export const readMemoryForm = (values) => read(FIELDS.memory, values);
 
 export const readIntentionForm = (values) => read(FIELDS.intention, values);
 
+export const readDedicationForm = (values) => read(FIELDS.dedication, values);
+
 // Keyboards differ in which apostrophe they type.
 const plainName = (name) => name.trim().toLowerCase().normalize('NFC').replace(/[‘’]/g, "'");
 

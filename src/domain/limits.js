@@ -9,4 +9,5 @@ export const MAX_LENGTH = {
   memoryStory: 2000,
   title: 60,
   note: 500,
+  dedication: 500,
 };

@@ -38,6 +38,7 @@ export const FIELDS = {
   },
   memory: { memoryTitle: text('memoryTitle'), memoryStory: text('memoryStory') },
   intention: { text: requiredText('text', 'errors.textMissing') },
+  dedication: { dedication: text('dedication') },
   milestone: { date: Day, title: requiredText('title', 'errors.titleMissing'), note: text('note') },
 };
 

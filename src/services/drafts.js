@@ -7,6 +7,7 @@ export const draftIds = {
   milestone: (id) => `milestone ${id}`,
   newIntention: (childId, year) => `new-intention ${year} ${childId}`,
   intention: (id) => `intention ${id}`,
+  dedication: (childId) => `dedication ${childId}`,
 };
 
 /** Keeps `values` in a form's draft, beside those that it already holds. */

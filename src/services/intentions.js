@@ -39,11 +39,16 @@ export const toggleIntention = ({ journal }, id) =>
     return { intentions: withRecord(intentions, edited(intention, { done: !intention.done })) };
   });
 
+/** An editor saves once more as it closes, which it also does when its intention is deleted. */
 export const rewordIntention = ({ journal }, id, values) =>
-  journal.change(({ intentions, drafts }) => ({
-    intentions: withRecord(intentions, edited(mustFind(intentions, id), readIntentionForm(values))),
-    drafts: withoutId(drafts, draftIds.intention(id)),
-  }));
+  journal.change(({ intentions, drafts }) => {
+    const stored = findById(intentions, id);
+    const saved = stored && edited(stored, readIntentionForm(values));
+    return {
+      intentions: saved === stored ? intentions : withRecord(intentions, saved),
+      drafts: withoutId(drafts, draftIds.intention(id)),
+    };
+  });
 
 export const removeIntention = (app, id) =>
   removeWithUndo(app, { list: 'intentions', id, draftId: draftIds.intention(id) });

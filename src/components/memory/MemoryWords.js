@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import Type from '../common/Type';
+
+/** A memory in brief: a label, its title, and how its story starts. */
+export default function MemoryWords({ label, title, story, storyLines = 2 }) {
+  return (
+    <View style={styles.words}>
+      <Type kind="label" tone="accent">
+        {label}
+      </Type>
+      {Boolean(title) && <Type kind="heading">{title}</Type>}
+      {Boolean(story) && (
+        <Type kind="caption" tone="muted" numberOfLines={storyLines}>
+          {story}
+        </Type>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, gap: 1 },
+});

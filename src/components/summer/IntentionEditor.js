@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useApp } from '../../hooks/useApp';
+import { useDraft } from '../../hooks/useDraft';
+import { useLastChance } from '../../hooks/useLastChance';
+import { draftIds } from '../../services/drafts';
+import { rewordIntention } from '../../services/intentions';
+import RoundButton from '../common/RoundButton';
+import TextField from '../common/TextField';
+
+/** Saves whenever the parent turns away. Words that cannot be saved wait as a draft. */
+export default function IntentionEditor({ intention, childId, onDone, onDelete }) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const { id, text } = intention;
+  const draft = useDraft({ id: draftIds.intention(id), childId, saved: { text } });
+  const { run, fieldOf } = useAction();
+
+  const save = () => run(() => draft.saveWith((values) => rewordIntention(app, id, values)));
+  const finish = async () => (await save()) && onDone();
+  useLastChance(save);
+
+  return (
+    <TextField
+      bare
+      label={t('intentions.field')}
+      autoFocus={!draft.wasRestored}
+      enterKeyHint="done"
+      onSubmitEditing={finish}
+      onBlur={save}
+      {...fieldOf(draft, 'text')}
+    >
+      <RoundButton
+        icon="trash-outline"
+        tone="danger"
+        label={t('intentions.delete', { text })}
+        onPress={onDelete}
+      />
+      <RoundButton
+        icon="checkmark-circle"
+        size={28}
+        tone="accent"
+        label={t('common.done')}
+        onPress={finish}
+      />
+    </TextField>
+  );
+}
