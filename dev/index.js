@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createApp } from '../createApp';
+import { createRepository } from '../src/store/repository';
+import { fillWithSample } from './sample';
+import { createBrowserDevice } from './standIns';
+
+createBrowserDevice().then(async (device) => {
+  const { app, Root } = createApp({ device, repository: createRepository(AsyncStorage) });
+  if (new URLSearchParams(location.search).has('sample')) {
+    await fillWithSample(app);
+    history.replaceState(null, '', location.pathname);
+  }
+  registerRootComponent(Root);
+});

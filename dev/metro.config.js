@@ -1,0 +1,9 @@
+const { dirname } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const phone = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [dirname(__dirname)];
+config.transformer.getTransformOptions = phone.transformer.getTransformOptions;
+
+module.exports = config;
