@@ -36,7 +36,7 @@ const EMBLEM = { width: 150, height: 180 };
 export const paragraphsOf = (text) =>
   text
     .replace(/\r\n?/g, '\n')
-    .split(/\n\s*\n/)
+    .split(/ *\n\s*\n/)
     .filter((paragraph) => paragraph.trim())
     .map((paragraph) => paragraph.split('\n'));
 

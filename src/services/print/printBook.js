@@ -80,12 +80,7 @@ async function printAndShare(app, { html, paper, name }, { pace, signal }) {
     await pace(1);
   }
 
-  try {
-    await shareFile(app, { name, mimeType: 'application/pdf', write });
-  } catch (error) {
-    await discard(uri);
-    throw error;
-  }
+  await shareFile(app, { name, mimeType: 'application/pdf', write });
 }
 
 /**
@@ -103,7 +98,13 @@ export const printBook = (app, { childId, dedication = '', skipEmpty, wording, .
     const paper = PAPERS[options.paper];
     const task = { pace: createPace(options), signal: options.signal };
     const book = { child, chapters, dedication: dedication.trim(), paper, wording };
-    const { html, lackingPhotos } = await compose(app, book, task);
-    await printAndShare(app, { html, paper, name: pdfName(child, today) }, task);
-    return { lackingPhotos };
+    try {
+      const { html, lackingPhotos } = await compose(app, book, task);
+      await printAndShare(app, { html, paper, name: pdfName(child, today) }, task);
+      return { lackingPhotos };
+    } catch (error) {
+      // A library that fails does not say where it left half a file.
+      await Promise.allSettled([app.device.files.clearLeftovers()]);
+      throw error;
+    }
   });

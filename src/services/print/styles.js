@@ -23,22 +23,23 @@ const sized = ({ size, leading }) => `${size}pt/${leading}pt`;
 /**
  * The book's CSS, written for both Android's Blink and iOS's WebKit.
  *
- * - Android takes its margins from `@page`. Older iOS ignores those, and newer iOS gives every page
- *   the first one's, so the cover has the same margins as the rest.
+ * - Android takes its margins and page numbers from `@page`. iOS, the only one with a touch callout,
+ *   gets its margins from expo-print, and must not see `@page` or it may count them twice.
  * - WebKit draws a point 7% larger, but shrinks a wide page to fit. A body as wide as the printed
  *   area therefore has one scale on both.
  * - Space is always above a part, never below, where it could spill onto a page of its own.
- * - Only Blink prints page numbers.
  */
 export const stylesheet = ({ paper: { width, height, margins, area }, colors, fonts }) => `
 ${Object.entries(fonts).map(fontFace).join('\n')}
 
-@page {
-  size: ${width}pt ${height}pt;
-  margin: ${margins.top}pt ${margins.right}pt ${margins.bottom}pt ${margins.left}pt;
-}
-@page chapter {
-  @bottom-center { content: counter(page); font: 9pt ${SERIF}; color: ${colors.muted}; }
+@supports not (-webkit-touch-callout: none) {
+  @page {
+    size: ${width}pt ${height}pt;
+    margin: ${margins.top}pt ${margins.right}pt ${margins.bottom}pt ${margins.left}pt;
+  }
+  @page chapter {
+    @bottom-center { content: counter(page); font: 9pt ${SERIF}; color: ${colors.muted}; }
+  }
 }
 
 * { margin: 0; padding: 0; box-sizing: border-box; }
