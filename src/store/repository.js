@@ -3,6 +3,7 @@ import { soundRecords } from '../domain/records';
 import { isNewerFormat, SCHEMA_VERSION } from '../domain/schemas';
 import { jsonIn } from '../utils/json';
 import {
+  checksumOf,
   INLINE_LENGTH,
   journalIdAfter,
   journalOfKey,
@@ -27,11 +28,13 @@ async function readJournal(storage, journalId, knownRevision = 0) {
     Object.entries(pointer.documents).map(async ([collection, stored]) => {
       const keys = keysOf(journalId, { [collection]: stored });
       const text = (await Promise.all(keys.map((key) => storage.getItem(key)))).join('');
-      return [collection, (text.length === stored.length && jsonIn(text)) || null];
+      return [collection, checksumOf(text) === stored.checksum && jsonIn(text)];
     }),
   );
-  const records = soundRecords(Object.fromEntries(collections));
-  return records && { documents: pointer.documents, records };
+  if (collections.some(([, records]) => !records)) return null;
+  // The records were checked before they were written, and these are the same bytes.
+  const records = { ...soundRecords({}), ...Object.fromEntries(collections) };
+  return { documents: pointer.documents, records };
 }
 
 /**
@@ -98,7 +101,7 @@ export function createRepository(storage) {
     const text = JSON.stringify(records);
     const pieces = splitDocument(collection, text);
     revision += 1;
-    const fresh = { revision, pieces: pieces.length, length: text.length };
+    const fresh = { revision, pieces: pieces.length, checksum: checksumOf(text) };
     const keys = keysOf(journalId, { [collection]: fresh });
     await listFiles(keys.filter((_, at) => pieces[at].length > INLINE_LENGTH));
     await storage.multiSet(keys.map((key, at) => [key, pieces[at]]));

@@ -15,9 +15,20 @@ export const Pointer = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION),
   documents: v.record(
     v.picklist(['settings', ...Object.keys(STORED_SCHEMAS)]),
-    v.object({ revision: Count, pieces: v.pipe(Count, v.maxValue(10_000)), length: Count }),
+    v.object({ revision: Count, pieces: v.pipe(Count, v.maxValue(10_000)), checksum: v.number() }),
   ),
 });
+
+/** Changes with any one byte of `text`. It takes four bytes a step, because a launch waits for it. */
+export function checksumOf(text) {
+  const bytes = new TextEncoder().encode(`${text}   `);
+  const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+  let sum = bytes.length;
+  for (let at = 0, end = words.length; at < end; at += 1) {
+    sum = (((sum << 5) | (sum >>> 27)) + words[at]) | 0;
+  }
+  return sum;
+}
 
 export const pointerKey = (journalId) => `sunkept:${journalId}:pointer`;
 

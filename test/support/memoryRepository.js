@@ -1,4 +1,5 @@
 import { soundRecords } from '../../src/domain/records';
+import { checksumOf } from '../../src/store/storageLayout';
 
 const pluck = (saved, part) =>
   Object.fromEntries(Object.entries(saved).map(([collection, entry]) => [collection, entry[part]]));
@@ -17,7 +18,7 @@ export function createMemoryRepository() {
     async save(collection, records) {
       const text = JSON.stringify(records);
       revision += 1;
-      const stored = { revision, pieces: 1, length: text.length };
+      const stored = { revision, pieces: 1, checksum: checksumOf(text) };
       staged[collection] = { stored, records: JSON.parse(text) };
     },
     async commit() {

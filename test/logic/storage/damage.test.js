@@ -28,6 +28,7 @@ const DAMAGE = {
   'a missing pointer': altering(':pointer', () => undefined),
   'one byte cut from a document': altering(':summers:', (value) => value.slice(0, -1)),
   'one letter cut from a story': altering(':summers:', (value) => value.replace('夏', '')),
+  'one letter changed in a story': altering(':summers:', (value) => value.replace('夏', '冬')),
   'an emptied document': altering(':milestones:', () => '[]'),
   'a missing piece': altering(':summers:', () => undefined),
   'an impossible date': altering(':milestones:', (value) => value.replace('02-02', '02-30')),
