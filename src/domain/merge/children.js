@@ -21,16 +21,19 @@ function lookUpBy(keysOf, children) {
 
 /**
  * The incoming children who seem to be a local child under another id. Two children of one file
- * stay two, unless this phone has joined them before.
+ * stay two, unless this phone has joined them before and they `canBeOne`.
  */
-function findSameChildren(local, incoming, apart) {
+function findSameChildren(local, incoming, { apart, canBeOne }) {
   const localIds = new Set(local.map((child) => child.id));
   const knownAs = lookUpBy(idsOf, local);
   const bornOn = lookUpBy((child) => [child.birthDate], local);
-  const claimed = new Set(incoming.map((child) => child.id));
+  // From a local child's id to the ids of the incoming children who are that child.
+  const claimed = new Map(incoming.map((child) => [child.id, [child.id]]));
+  const claimants = (other, child) => [...(claimed.get(other.id) ?? []), child.id];
   const offers = new Map();
 
-  const joinedHere = (child) => knownAs(child.id)[0];
+  const joinedHere = (child) =>
+    knownAs(child.id).find((other) => !claimed.has(other.id) || canBeOne(claimants(other, child)));
   const joinedElsewhere = (child) =>
     joinedIdsOf(child)
       .flatMap((id) => knownAs(id))
@@ -45,7 +48,7 @@ function findSameChildren(local, incoming, apart) {
       const match = !localIds.has(child.id) && !offers.has(child.id) && findMatch(child);
       if (!match) continue;
       const joined = apart[child.id] !== true;
-      if (joined) claimed.add(match.id);
+      if (joined) claimed.set(match.id, claimants(match, child));
       offers.set(child.id, { incoming: child, local: match, joined });
     }
   }
@@ -59,15 +62,14 @@ function withJoinedIds(child, ids) {
 }
 
 /** `ids` leads from each incoming child's id to the id that the child has in `list`. */
-export function mergeChildren(local, incoming, apart) {
+export function mergeChildren(local, incoming, joining) {
   const arriving = inOrder(incoming);
-  const offers = findSameChildren(inOrder(local), arriving, apart);
+  const offers = findSameChildren(inOrder(local), arriving, joining);
   const inFile = byId(incoming);
   const merged = byId(local);
   const aliases = new Map(local.map((child) => [child.id, joinedIdsOf(child)]));
   const ids = new Map();
   let order = nextOrder(local);
-  let updated = 0;
 
   for (const child of arriving) {
     const id = offers.get(child.id)?.joined ? offers.get(child.id).local.id : child.id;
@@ -86,13 +88,12 @@ export function mergeChildren(local, incoming, apart) {
     const joinedIds = [...new Set(all)].filter((other) => !merged.has(other));
     merged.set(id, withJoinedIds(merged.get(id), joinedIds));
   }
-  for (const child of local) if (differIn(DETAILS, child, merged.get(child.id))) updated += 1;
 
   return {
     list: listAfter(local, merged),
     ids,
     offers: [...offers.values()],
     added: merged.size - local.length,
-    updated,
+    updated: local.filter((child) => differIn(DETAILS, child, merged.get(child.id))).length,
   };
 }

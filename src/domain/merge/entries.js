@@ -10,11 +10,9 @@ export function mergeEntries(local, incoming, { link, ownerIds, shown }) {
   const ownerOf = (record) => ownerIds.get(record[link]);
   const originKey = (owner, id) => `${owner.length} ${owner}${originalId(id)}`;
   const strangers = [];
-  let updated = 0;
 
   function keepNewer(known, record) {
     if (newerSide(known, record) !== 'incoming') return;
-    if (differIn(shown, known, record)) updated += 1;
     merged.set(known.id, { ...record, id: known.id, [link]: known[link] });
   }
 
@@ -28,14 +26,17 @@ export function mergeEntries(local, incoming, { link, ownerIds, shown }) {
     const freeId = idsBeside(local);
     const origins = new Map(local.map((known) => [originKey(known[link], known.id), known.id]));
     for (const record of strangers) {
-      const known = merged.get(origins.get(originKey(ownerOf(record), record.id)));
+      const origin = originKey(ownerOf(record), record.id);
+      const known = merged.get(origins.get(origin));
       if (known) {
         keepNewer(known, record);
       } else {
         const id = freeId(record.id);
         merged.set(id, { ...record, id, [link]: ownerOf(record) });
+        origins.set(origin, id);
       }
     }
   }
+  const updated = local.filter((known) => differIn(shown, known, merged.get(known.id))).length;
   return { list: listAfter(local, merged), added: merged.size - local.length, updated };
 }

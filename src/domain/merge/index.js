@@ -2,7 +2,7 @@ import { findById, inOrder } from '../../utils/lists';
 import { FIELDS } from '../schemas';
 import { mergeChildren } from './children';
 import { mergeEntries } from './entries';
-import { mergeSummers } from './summers';
+import { memoriesClash, mergeSummers } from './summers';
 import { byId } from './versions';
 
 /** The settings with a selected child who exists, or none when there is no child. */
@@ -17,7 +17,10 @@ export function selectingAmong(children, settings) {
  * which an unchanged collection is the local one itself, and what the preview tells of them.
  */
 export function mergeJournals(local, incoming, { isSamePhoto, apart = {}, kept = {} }) {
-  const children = mergeChildren(local.children, incoming.children, apart);
+  const children = mergeChildren(local.children, incoming.children, {
+    apart,
+    canBeOne: (childIds) => !memoriesClash(incoming.summers, childIds, isSamePhoto),
+  });
   const summers = mergeSummers(local.summers, incoming.summers, {
     childIds: children.ids,
     chosen: kept,

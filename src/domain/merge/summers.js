@@ -9,6 +9,16 @@ const SIDES = ['local', 'incoming'];
 
 export const seasonKey = (childId, seasonYear) => `${seasonYear} ${childId}`;
 
+const comparingMemories = (isSamePhoto) => (a, b) =>
+  !differIn(WORDS, a, b) && isSamePhoto(a.photoPath, b.photoPath);
+
+/** Whether two of these children hold different memories of one summer. */
+export function memoriesClash(summers, childIds, isSamePhoto) {
+  const memories = summers.filter((one) => childIds.includes(one.childId) && hasMemory(one));
+  const ofYear = new Map(memories.map((one) => [one.seasonYear, one]));
+  return !memories.every((one) => comparingMemories(isSamePhoto)(one, ofYear.get(one.seasonYear)));
+}
+
 /**
  * A summer is matched by its child and year, so an id that the phone uses for another summer never
  * draws a memory there. `ids` leads from each incoming summer's id to its id in `list`.
@@ -18,8 +28,7 @@ export function mergeSummers(local, incoming, { childIds, chosen, isSamePhoto })
   const freeId = idsBeside(local);
   const ids = new Map();
   const conflicts = [];
-
-  const isSameMemory = (a, b) => !differIn(WORDS, a, b) && isSamePhoto(a.photoPath, b.photoPath);
+  const isSameMemory = comparingMemories(isSamePhoto);
 
   function taking(known, summer) {
     const { photoPath } = isSamePhoto(known.photoPath, summer.photoPath) ? known : summer;

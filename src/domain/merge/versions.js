@@ -1,7 +1,7 @@
 /** Which version was changed last: 'local', 'incoming', or null for a tie. */
 export function newerSide(local, incoming) {
   if (local.updatedAt === incoming.updatedAt) return null;
-  // A file may spell its times with any offset, so they cannot be compared as text.
+  // A file may give its times with or without fractions of a second.
   const lead = Date.parse(incoming.updatedAt) - Date.parse(local.updatedAt);
   if (lead === 0) return null;
   return lead > 0 ? 'incoming' : 'local';

@@ -29,6 +29,8 @@ const SCHEMAS = {
   }),
 };
 
+const TIMES = ['createdAt', 'updatedAt'];
+
 const stepTo = ({ key }) => (typeof key === 'number' ? `[${key}]` : `.${key}`);
 
 function checked(schema, value, within) {
@@ -48,6 +50,11 @@ export const checkHead = (head) => checked(Head, head, '');
 
 export function checkRecord(list, value, place) {
   const record = checked(SCHEMAS[list], value, place);
+  // Records are put in order by the text of their times, which therefore must all be in UTC.
+  const zoned = TIMES.find((field) => record[field] && !record[field].endsWith('Z'));
+  if (zoned) {
+    return checkRecord(list, { ...record, [zoned]: new Date(record[zoned]).toISOString() }, place);
+  }
   if (!canBeCopied(record.id)) throw invalid('backup.causes.badValue', { place: `${place}.id` });
   return record;
 }
