@@ -1,3 +1,5 @@
+import { setItemThrough } from './setItem';
+
 const CURSOR_WINDOW = 2 * 1024 * 1024;
 
 /** async-storage on SQLite: each call is one transaction, and a row over 2 MB cannot be read. */
@@ -28,13 +30,7 @@ export function createAndroidStorage(disk) {
       return rows.get(key) || null;
     },
     multiSet,
-    setItem(key, value) {
-      try {
-        multiSet([[key, value]]);
-      } catch (errors) {
-        throw errors[0] ?? errors;
-      }
-    },
+    setItem: setItemThrough(multiSet),
     multiRemove(keys) {
       // Even a deletion needs room, for SQLite's rollback journal.
       transact('unset', keys, 1);

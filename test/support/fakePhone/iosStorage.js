@@ -1,3 +1,5 @@
+import { setItemThrough } from './setItem';
+
 const INLINE_LENGTH = 1024;
 const IN_FILE = null;
 
@@ -67,13 +69,7 @@ export function createIosStorage(disk) {
         return valueFiles.get(key)?.replace(/^\ufeff/, '') ?? null;
       },
       multiSet,
-      setItem(key, value) {
-        try {
-          multiSet([[key, value]]);
-        } catch (errors) {
-          throw errors[0] ?? errors;
-        }
-      },
+      setItem: setItemThrough(multiSet),
       multiRemove(keys) {
         const listed = keys.filter((key) => manifest.has(key));
         for (const key of listed) {
