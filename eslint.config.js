@@ -54,7 +54,7 @@ module.exports = defineConfig([
   expo,
   { rules: { 'no-empty': 'error', 'prefer-const': 'error' } },
   {
-    files: ['app/**', 'src/**', 'index.js', 'createApp.js'],
+    files: ['app/**', 'src/**', 'index.js', 'createApp.js', 'routes.js'],
     plugins: { i18next },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],

@@ -2,7 +2,9 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import ReopenNotice from '../src/components/shell/ReopenNotice';
 import ScreenFrame from '../src/components/shell/ScreenFrame';
+import { useJournal } from '../src/hooks/useApp';
 
 export { default as ErrorBoundary } from '../src/components/shell/CrashNotice';
 
@@ -11,7 +13,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 const FORM = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' };
 
-const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
+function Framed({ children }) {
+  const isReadable = useJournal((state) => state.status === 'ready');
+  return <ScreenFrame>{isReadable ? children : <ReopenNotice />}</ScreenFrame>;
+}
+
+const framed = ({ children }) => <Framed>{children}</Framed>;
 
 export default function RootLayout() {
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import PageTitle from '../../src/components/common/PageTitle';
-import { openChildForm } from '../../src/components/common/routes';
+import { openChildForm } from '../../src/components/common/navigation';
 import RoundButton from '../../src/components/common/RoundButton';
 import ScrollPage from '../../src/components/common/ScrollPage';
 import SummerGrid from '../../src/components/horizon/SummerGrid';

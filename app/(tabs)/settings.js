@@ -3,7 +3,7 @@ import BackupGroup from '../../src/components/backup/BackupGroup';
 import MenuGroup from '../../src/components/common/MenuGroup';
 import MenuItem from '../../src/components/common/MenuItem';
 import PageTitle from '../../src/components/common/PageTitle';
-import { openPrivacy } from '../../src/components/common/routes';
+import { openPrivacy } from '../../src/components/common/navigation';
 import ScrollPage from '../../src/components/common/ScrollPage';
 import JournalGroup from '../../src/components/settings/JournalGroup';
 import RecoveryNotice from '../../src/components/shell/RecoveryNotice';

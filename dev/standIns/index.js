@@ -4,6 +4,7 @@ import { photos } from '../../src/device/photos';
 import { pickDocument } from '../../src/device/pickDocument';
 import { DateInput } from './DateInput';
 import { openFiles } from './files';
+import { readFontBase64 } from './fontData';
 import { applyTextScale } from './textScale';
 
 async function download(uri, { name }) {
@@ -30,6 +31,7 @@ export async function createBrowserDevice() {
     pickDocument,
     share: download,
     printToFile: printInNewTab,
+    readFontBase64,
     openSettings: async () => window.alert('On a phone, this opens the system settings.'),
     useTextScale: () => textScale,
     DateInput,

@@ -29,7 +29,7 @@ const PICTURES = [
   { name: 'adaptive-icon.png', width: 1024, fill: 0.47, lift: 0.025 },
   { name: 'monochrome-icon.png', width: 1024, fill: 0.47, lift: 0.025, svg: inOneColor(mark) },
   { name: 'splash.png', width: 1024, fill: 0.78, lift: 0.03 },
-  { name: 'favicon.png', width: 96, fill: 1 },
+  { name: '../dev/public/favicon.png', width: 96, fill: 1 },
 ];
 
 const browser = await chromium.launch(support.launchOptions);

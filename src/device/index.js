@@ -3,6 +3,7 @@ import { Linking, useWindowDimensions } from 'react-native';
 
 import { DateInput } from './DateInput';
 import { files } from './files';
+import { readFontBase64 } from './fontData';
 import { clearInbox } from './leftovers';
 import { photos } from './photos';
 import { pickDocument } from './pickDocument';
@@ -20,6 +21,7 @@ export function createPhoneDevice() {
     pickDocument: () => pickDocument().finally(clearInbox),
     share,
     printToFile,
+    readFontBase64,
     openSettings: () => Linking.openSettings(),
     useTextScale,
     DateInput,

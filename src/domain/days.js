@@ -8,7 +8,7 @@ const DAY = 'YYYY-MM-DD';
 
 export const localDay = (instant = new Date()) => dayjs(instant).format(DAY);
 
-export const millisecondsToMidnight = () => dayjs().endOf('day').diff(dayjs()) + 1;
+export const millisecondsToMidnight = () => dayjs().add(1, 'day').startOf('day').diff();
 
 export const yearOf = (day) => Number(day.slice(0, 4));
 

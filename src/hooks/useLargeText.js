@@ -1,7 +1,9 @@
 import { useApp } from './useApp';
 
-/** Whether the phone's text size is too large for things to stand side by side. */
-export function useLargeText() {
-  const { useTextScale } = useApp().device;
-  return useTextScale() > 1.3;
+export function useTextScale() {
+  const { useTextScale: useDeviceScale } = useApp().device;
+  return useDeviceScale();
 }
+
+/** Whether the phone's text size is too large for things to stand side by side. */
+export const useLargeText = () => useTextScale() > 1.3;

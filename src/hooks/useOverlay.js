@@ -3,6 +3,9 @@ import { Keyboard } from 'react-native';
 
 export const OverlayContext = createContext(null);
 
+/** False for a sheet that waits, hidden, beneath a dialog. */
+export const OnTopContext = createContext(true);
+
 /**
  * `present(Component, props)` lays a sheet or dialog over this screen, and resolves with what that
  * passes to its `close` prop. The promise has a `close` of its own.

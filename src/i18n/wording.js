@@ -3,11 +3,14 @@ import { createInstance } from 'i18next';
 import { LANGUAGES } from './languages';
 
 /** Formats calendar days. Making an Intl format is slow, so it waits for its first use. */
-function dayFormat(tag, options) {
+function dayFormat({ tag, t }, options) {
   let format;
   return (day) => {
     format ??= new Intl.DateTimeFormat(`${tag}-u-ca-gregory`, { ...options, timeZone: 'UTC' });
-    return format.format(new Date(`${day}T12:00:00Z`));
+    // Intl writes "1 juin" where French writes "1er juin".
+    return format
+      .format(new Date(`${day}T12:00:00Z`))
+      .replace(/^1(?=\s)/, () => t('common.firstOfMonth'));
   };
 }
 
@@ -28,8 +31,8 @@ export function createWording({ language, tag }) {
     t,
     language,
     tag,
-    longDay: dayFormat(tag, { year: 'numeric', month: 'long', day: 'numeric' }),
-    monthDay: dayFormat(tag, { month: 'long', day: 'numeric' }),
+    longDay: dayFormat({ tag, t }, { year: 'numeric', month: 'long', day: 'numeric' }),
+    monthDay: dayFormat({ tag, t }, { month: 'long', day: 'numeric' }),
     list: (items) => items.join(t('common.listSeparator')),
   };
 }

@@ -11,4 +11,5 @@ const executablePath =
 
 if (!executablePath) throw new Error('Put Chromium on PATH, or name it in CHROMIUM_PATH.');
 
-module.exports = { launchOptions: { executablePath } };
+// Without hinting, text is as wide as on a phone.
+module.exports = { launchOptions: { executablePath, args: ['--font-render-hinting=none'] } };

@@ -2,31 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useOverlay } from '../../hooks/useOverlay';
-import { exportBackup } from '../../services/backup/exportBackup';
 import { openBackup } from '../../services/backup/importBackup';
 import { Refusal } from '../../utils/refusal';
 import Dialog from '../common/Dialog';
 import MenuGroup from '../common/MenuGroup';
 import MenuItem from '../common/MenuItem';
 import { useLongTask } from '../common/useLongTask';
-import { useSharing } from '../common/useSharing';
 import ImportPreview from './ImportPreview';
+import { useExport } from './useExport';
 
 export default function BackupGroup() {
   const { t } = useTranslation();
   const app = useApp();
   const present = useOverlay();
-  const share = useSharing();
+  const exportFile = useExport();
   const withProgress = useLongTask();
   const { attempt } = useAction();
-
-  const exportFile = () =>
-    share({
-      notice: { title: t('backup.noticeTitle'), message: t('backup.noticeBody') },
-      working: t('backup.exporting'),
-      lacking: t('backup.lackingPhotos'),
-      make: (task) => exportBackup(app, task),
-    });
 
   async function importFile() {
     const uri = await app.device.pickDocument();
@@ -44,12 +35,14 @@ export default function BackupGroup() {
     return present(Dialog, { title: t(key, values), message: t(cause.key, cause.values) });
   }
 
-  const start = (task) => () => attempt(() => task().catch(explain));
-
   return (
     <MenuGroup title={t('settings.backup')} note={t('settings.backupNote')}>
-      <MenuItem icon="share-outline" label={t('backup.export')} onPress={start(exportFile)} />
-      <MenuItem icon="download-outline" label={t('backup.import')} onPress={start(importFile)} />
+      <MenuItem icon="share-outline" label={t('backup.export')} onPress={exportFile} />
+      <MenuItem
+        icon="download-outline"
+        label={t('backup.import')}
+        onPress={() => attempt(() => importFile().catch(explain))}
+      />
     </MenuGroup>
   );
 }

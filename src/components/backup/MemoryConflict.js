@@ -30,11 +30,16 @@ function Version({ side, conflict, onPress }) {
       style={[styles.version, { borderColor: isKept ? palette.accent : palette.hairline }]}
     >
       <View style={styles.row}>
-        <CheckMark checked={isKept} />
-        <MemoryWords label={origin} title={memoryTitle} story={memoryStory} storyLines={0} />
+        <CheckMark checked={isKept} oneOfMany />
+        <MemoryWords label={origin} title={memoryTitle} />
         {photoPath && !largeText && <Photo name={photoPath} style={styles.photo} />}
       </View>
       {photoPath && largeText && <Photo name={photoPath} style={styles.photo} />}
+      {Boolean(memoryStory) && (
+        <Type kind="caption" tone="muted">
+          {memoryStory}
+        </Type>
+      )}
     </Tappable>
   );
 }
@@ -62,5 +67,5 @@ const styles = StyleSheet.create({
   conflict: { gap: 8 },
   version: { padding: 12, borderWidth: 2, borderRadius: RADIUS.tile, gap: 8 },
   row: { flexDirection: 'row', gap: 12 },
-  photo: { width: 76, height: 76, borderRadius: 12 },
+  photo: { width: 76, height: 60, borderRadius: 12 },
 });

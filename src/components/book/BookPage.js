@@ -3,11 +3,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { milestoneCaption, summerCaption } from '../../domain/captions';
 import { hasMemory, memoryOf } from '../../domain/memories';
 import { useCalendar, useChapters, useSummerRecord } from '../../hooks/useChild';
-import { useLargeText } from '../../hooks/useLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import Icon from '../common/Icon';
 import { LONG_LIST } from '../common/longList';
+import Title from '../common/Title';
 import Type from '../common/Type';
 import MilestoneEntry from '../milestones/MilestoneEntry';
 import MountedPhoto from './MountedPhoto';
@@ -18,7 +18,6 @@ const PHRASE_LENGTH = 90;
 function Opening({ summer, memory, hasMilestones }) {
   const wording = useWording();
   const palette = usePalette();
-  const largeText = useLargeText();
   const { memoryTitle, memoryStory, photoPath } = memory;
   const title = hasMemory(memory) ? memoryTitle : wording.t('book.untitled');
 
@@ -34,11 +33,7 @@ function Opening({ summer, memory, hasMilestones }) {
           <Icon name="sunny-outline" size={44} tone="swatch" />
         </View>
       )}
-      {Boolean(title) && (
-        <Type role="heading" kind={largeText ? 'heading' : 'title'} centered>
-          {title}
-        </Type>
-      )}
+      {Boolean(title) && <Title title={title} centered />}
       {Boolean(memoryStory) && (
         <Type kind="story" centered={memoryStory.length <= PHRASE_LENGTH}>
           {memoryStory}

@@ -17,6 +17,7 @@ export default function MountedPhoto({ name, year }) {
 
   return (
     <Tappable
+      draggable
       label={t('book.openPhoto', { year })}
       onPress={() => present(PhotoViewer, { name, label: t('memory.photo', { year }) })}
       style={[styles.print, { width: `${Math.min(1, aspectRatio * 1.05) * 100}%` }]}

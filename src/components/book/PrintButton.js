@@ -13,7 +13,7 @@ export default function PrintButton({ child }) {
   const app = useApp();
   const present = useOverlay();
   const share = useSharing();
-  const { attempt } = useAction();
+  const { run } = useAction();
 
   async function print() {
     const choices = await present(PrintSheet, { childId: child.id });
@@ -26,7 +26,5 @@ export default function PrintButton({ child }) {
     });
   }
 
-  return (
-    <RoundButton icon="print-outline" label={t('print.name')} onPress={() => attempt(print)} />
-  );
+  return <RoundButton icon="print-outline" label={t('print.name')} onPress={() => run(print)} />;
 }

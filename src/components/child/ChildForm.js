@@ -13,7 +13,7 @@ import Button from '../common/Button';
 import DateField from '../common/DateField';
 import Field from '../common/Field';
 import FormPage from '../common/FormPage';
-import { returnToHorizon } from '../common/routes';
+import { returnToHorizon } from '../common/navigation';
 import TextField from '../common/TextField';
 import { useHidingWarning } from '../common/useHidingWarning';
 import { useLeaveGuard } from '../common/useLeaveGuard';

@@ -2,14 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import Icon from './Icon';
 
-export default function CheckMark({ checked }) {
+/** A tick, or for `oneOfMany` a dot. */
+export default function CheckMark({ checked, oneOfMany }) {
   const { accent, border } = usePalette();
   const colors = checked
     ? { backgroundColor: accent, borderColor: accent }
     : { borderColor: border };
   return (
     <View style={[styles.mark, colors]}>
-      {checked && <Icon name="checkmark-sharp" size={17} tone="card" />}
+      {checked && (
+        <Icon
+          name={oneOfMany ? 'ellipse' : 'checkmark-sharp'}
+          size={oneOfMany ? 12 : 17}
+          tone="card"
+        />
+      )}
     </View>
   );
 }

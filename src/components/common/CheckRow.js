@@ -13,7 +13,7 @@ export default function CheckRow({ label, detail, checked, role = 'checkbox', on
       onPress={onPress}
       style={styles.row}
     >
-      <CheckMark checked={checked} />
+      <CheckMark checked={checked} oneOfMany={role === 'radio'} />
       <View style={styles.words}>
         <Type>{label}</Type>
         {detail && (

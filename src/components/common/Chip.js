@@ -14,16 +14,20 @@ const LOOKS = {
 };
 
 /** A pill. A selected one shows a tick for its `dot` or `icon`; one with no `onPress` is a label. */
-export default function Chip({ label, icon, dot, look = 'card', selected, ...props }) {
+export default function Chip({ label, icon, dot, look = 'card', selected, maxWidth, ...props }) {
   const palette = usePalette();
   const [fill, border, tone] = LOOKS[selected ? 'selected' : look];
-  const style = [styles.chip, { backgroundColor: palette[fill], borderColor: palette[border] }];
+  const style = [
+    styles.chip,
+    { backgroundColor: palette[fill], borderColor: palette[border] },
+    maxWidth && { maxWidth },
+  ];
   const glyph = selected ? 'checkmark-sharp' : icon;
   const face = (
     <>
       {glyph && <Icon name={glyph} size={16} tone={tone} />}
       {!glyph && dot && <View style={[styles.dot, { backgroundColor: dot }]} />}
-      <Type kind="chip" tone={tone}>
+      <Type kind="chip" tone={tone} numberOfLines={maxWidth && 1}>
         {label}
       </Type>
     </>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isRealDay } from '../../domain/days';
 import { useApp } from '../../hooks/useApp';
 import { usePalette } from '../../hooks/usePalette';
+import { sayFailure } from '../../hooks/useSnack';
 import { useWording } from '../../hooks/useWording';
 import Field, { useFieldBox } from './Field';
 import Icon from './Icon';
@@ -23,6 +24,7 @@ export default function DateField({ label, value, fault, ...props }) {
         value={value}
         valueText={valueText}
         locale={tag}
+        onError={sayFailure}
         theme={{ dark: palette.dark, colors: palette }}
         {...props}
       >

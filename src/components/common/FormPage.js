@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   },
   side: { minHeight: TOUCH, minWidth: 66, justifyContent: 'center' },
   title: { flexGrow: 1 },
-  balance: { width: 66, flexShrink: 1000 },
+  balance: { flexGrow: 1000, maxWidth: 66 },
   fields: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 96, gap: 16 },
   footer: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 10 },
 });

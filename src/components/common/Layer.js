@@ -1,8 +1,10 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { OnTopContext } from '../../hooks/useOverlay';
 
 /** What every sheet, dialog and viewer shares: it holds the focus, and Back or Escape dismisses it. */
 export default function Layer({ label, onDismiss, style, children }) {
+  const isOnTop = useContext(OnTopContext);
   const layer = useRef(null);
   const takeFocus = () => layer.current?.focus();
   const onBack = useEffectEvent(() => {
@@ -11,11 +13,12 @@ export default function Layer({ label, onDismiss, style, children }) {
   });
 
   useEffect(() => {
+    if (!isOnTop) return;
     takeFocus();
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => onBack());
     return () => subscription.remove();
-  }, []);
+  }, [isOnTop]);
 
   // A keyboard's focus that reaches either end goes back to the start.
   const fence = <View tabIndex={0} importantForAccessibility="no" onFocus={takeFocus} />;

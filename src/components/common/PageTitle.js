@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
 import { TOUCH } from '../../utils/tokens';
+import Title from './Title';
 import Type from './Type';
 
 export default function PageTitle({ title, caption, children }) {
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Type role="heading" kind={useLargeText() ? 'heading' : 'title'}>
-          {title}
-        </Type>
+        <Title title={title} />
         {caption && (
           <Type kind="caption" tone="muted">
             {caption}

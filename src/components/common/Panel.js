@@ -45,7 +45,11 @@ export default function Panel({ title, floating, staysOnTap, actions, onDismiss,
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.stage, floating && styles.middle, { paddingTop: insets.top + 32 }]}
+        style={[
+          styles.stage,
+          floating && styles.middle,
+          { paddingTop: insets.top + (floating ? GUTTER : 64) },
+        ]}
       >
         <Animated.View
           style={[

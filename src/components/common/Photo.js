@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import Icon from './Icon';
 
+const WHERE_FACES_ARE = { top: '35%', left: '50%' };
+
 /**
  * A kept photo, decoded at the size that it is shown unless `whole` asks for every pixel. It is
  * never cached on disk, where it would outlive its deletion. With no `label` it is decoration.
@@ -33,6 +35,7 @@ export default function Photo({ name, label, fit = 'cover', whole, onSize, style
         accessible={Boolean(label)}
         accessibilityLabel={label ?? ''}
         contentFit={fit}
+        contentPosition={fit === 'cover' ? WHERE_FACES_ARE : 'center'}
         cachePolicy="memory"
         allowDownscaling={!whole}
         enforceEarlyResizing={!whole}

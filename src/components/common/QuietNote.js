@@ -18,7 +18,12 @@ export default function QuietNote({ icon, title, message, children }) {
           style={styles.mark}
         />
       )}
-      <Type role="heading" kind={isModest ? 'heading' : 'title'} centered>
+      <Type
+        role="heading"
+        kind={isModest ? 'heading' : 'title'}
+        centered
+        style={!isModest && styles.title}
+      >
         {title}
       </Type>
       <Type tone="muted" centered>
@@ -40,6 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 16,
   },
+  title: { paddingHorizontal: 16 },
   mark: { width: 170, height: 130 },
-  action: { alignSelf: 'stretch', marginTop: 6 },
+  action: { alignSelf: 'stretch', marginTop: 6, gap: 12 },
 });

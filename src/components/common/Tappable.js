@@ -1,14 +1,37 @@
+import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-/** Every control: a role, a name, and a sign that it is pressed. `selected` is for buttons. */
-export default function Tappable({ label, role = 'button', selected, onPress, style, ...props }) {
+const DRAG_DISTANCE = 12;
+
+/**
+ * Every control: a role, a name, and a sign that it is pressed. `selected` is for buttons. One that
+ * is `draggable` moves with the pointer, so a drag can end on it, and that is no tap.
+ */
+export default function Tappable({
+  label,
+  role = 'button',
+  selected,
+  draggable,
+  onPress,
+  style,
+  ...props
+}) {
+  const downAt = useRef(undefined);
+
+  function press(event) {
+    const wasDragged = Math.abs(event?.nativeEvent?.pageX - downAt.current) > DRAG_DISTANCE;
+    downAt.current = undefined;
+    if (!wasDragged) onPress();
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      onPress={() => onPress()}
+      onPointerDown={draggable && ((event) => (downAt.current = event.nativeEvent.pageX))}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       {...props}
     />

@@ -13,7 +13,11 @@ export function useLongTask() {
     try {
       return await task({
         signal: controller.signal,
-        onProgress: (fraction) => progress.setState(Math.round(fraction * 100)),
+        onProgress(fraction) {
+          progress.setState(Math.round(fraction * 100));
+          // The share sheet that may follow does not always answer.
+          if (fraction === 1) dialog.close();
+        },
       });
     } catch (error) {
       if (!controller.signal.aborted) throw error;

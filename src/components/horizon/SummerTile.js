@@ -8,7 +8,7 @@ import { useWording } from '../../hooks/useWording';
 import { FIXED, RADIUS } from '../../utils/tokens';
 import Icon from '../common/Icon';
 import Photo from '../common/Photo';
-import { openSummer } from '../common/routes';
+import { openSummer } from '../common/navigation';
 import Tappable from '../common/Tappable';
 import Type from '../common/Type';
 
@@ -42,7 +42,7 @@ function Corner({ phase, hasWordsOnly }) {
   );
 }
 
-export default function SummerTile({ child, summer }) {
+export default function SummerTile({ child, summer, isNarrow }) {
   const { t, longDay } = useWording();
   const palette = usePalette();
   const { year, index, label, age, phase, start } = summer;
@@ -84,12 +84,12 @@ export default function SummerTile({ child, summer }) {
           </Type>
           <Corner phase={phase} hasWordsOnly={!photo && hasMemory(record)} />
         </View>
-        <View style={[styles.foot, photo && styles.shaded]}>
+        <View style={[styles.foot, isNarrow && styles.stacked, photo && styles.shaded]}>
           <Type kind="smallStrong" tone={tone} style={styles.tight}>
             {label}
           </Type>
           <Type kind="small" tone={tone} style={styles.tight}>
-            {t('age.label', { count: age })}
+            {age === 0 ? t('horizon.underOne') : t('age.label', { count: age })}
           </Type>
         </View>
       </View>
@@ -141,14 +141,15 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 12,
   },
   foot: {
-    paddingHorizontal: 9,
+    paddingHorizontal: 8,
     paddingTop: 5,
     paddingBottom: 8,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 4,
+    columnGap: 2,
   },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', paddingTop: 3, paddingBottom: 6 },
   shaded: { backgroundColor: FIXED.shade },
   tight: { letterSpacing: -0.3 },
 });

@@ -8,7 +8,7 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import IconTile from '../common/IconTile';
 import Photo from '../common/Photo';
-import { openMemoryForm } from '../common/routes';
+import { openMemoryForm } from '../common/navigation';
 import Tappable from '../common/Tappable';
 import MemoryWords from './MemoryWords';
 

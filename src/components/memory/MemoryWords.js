@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Type from '../common/Type';
 
 /** A memory in brief: a label, its title, and how its story starts. */
-export default function MemoryWords({ label, title, story, storyLines = 2 }) {
+export default function MemoryWords({ label, title, story }) {
   return (
     <View style={styles.words}>
       <Type kind="label" tone="accent">
@@ -10,7 +10,7 @@ export default function MemoryWords({ label, title, story, storyLines = 2 }) {
       </Type>
       {Boolean(title) && <Type kind="heading">{title}</Type>}
       {Boolean(story) && (
-        <Type kind="caption" tone="muted" numberOfLines={storyLines}>
+        <Type kind="caption" tone="muted" numberOfLines={2}>
           {story}
         </Type>
       )}

@@ -9,7 +9,7 @@ import { LONG_LIST } from '../common/longList';
 import PageTitle from '../common/PageTitle';
 import QuietNote from '../common/QuietNote';
 import RoundButton from '../common/RoundButton';
-import { openMilestoneForm } from '../common/routes';
+import { openMilestoneForm } from '../common/navigation';
 import Type from '../common/Type';
 import MilestoneRow from './MilestoneRow';
 

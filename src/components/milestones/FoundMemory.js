@@ -4,7 +4,7 @@ import { RADIUS } from '../../utils/tokens';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import Photo from '../common/Photo';
-import { openSummer } from '../common/routes';
+import { openSummer } from '../common/navigation';
 import Tappable from '../common/Tappable';
 import MemoryWords from '../memory/MemoryWords';
 

@@ -4,7 +4,7 @@ import { milestoneCaption } from '../../domain/captions';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { RADIUS } from '../../utils/tokens';
-import { openMilestoneForm } from '../common/routes';
+import { openMilestoneForm } from '../common/navigation';
 import Tappable from '../common/Tappable';
 import MilestoneEntry from './MilestoneEntry';
 

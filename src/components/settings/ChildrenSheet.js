@@ -4,7 +4,7 @@ import { useChildren } from '../../hooks/useChild';
 import { PaletteContext, usePaletteOf } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import MenuItem from '../common/MenuItem';
-import { openChildForm } from '../common/routes';
+import { openChildForm } from '../common/navigation';
 import Sheet from '../common/Sheet';
 
 function ChildItem({ child, onPress }) {

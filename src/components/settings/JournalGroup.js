@@ -8,7 +8,7 @@ import { changeSettings, memoriesHiddenByHemisphere } from '../../services/setti
 import Choices from '../common/Choices';
 import MenuGroup from '../common/MenuGroup';
 import MenuItem from '../common/MenuItem';
-import { openChildForm } from '../common/routes';
+import { openChildForm } from '../common/navigation';
 import Sheet from '../common/Sheet';
 import { useHidingWarning } from '../common/useHidingWarning';
 import ChildrenSheet from './ChildrenSheet';

@@ -12,7 +12,6 @@ import { say } from '../../hooks/useSnack';
 import { TodayContext, useTodaySource } from '../../hooks/useToday';
 import { useWordingSource, WordingContext } from '../../hooks/useWording';
 import { FONT_FILES } from '../../utils/fontFiles';
-import ReopenNotice from './ReopenNotice';
 
 /** Holds the splash until the fonts and the journal are there. Without fonts, the system's serve. */
 function WhenReady({ children }) {
@@ -30,8 +29,7 @@ function WhenReady({ children }) {
     if (upkeepFailed) say('errors.upkeep');
   }, [upkeepFailed]);
 
-  if (!isReady) return null;
-  return status === 'ready' ? children : <ReopenNotice />;
+  return isReady ? children : null;
 }
 
 function Surroundings({ children }) {

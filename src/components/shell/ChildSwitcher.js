@@ -8,7 +8,10 @@ import { selectChild } from '../../services/children';
 import { CHILD_COLORS, COLUMN, GUTTER } from '../../utils/tokens';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
-import { openChildForm } from '../common/routes';
+import { openChildForm } from '../common/navigation';
+
+// Even on a small phone, the next chip shows beside a long name.
+const LONGEST_CHIP = 250;
 
 export default function ChildSwitcher() {
   const { t } = useTranslation();
@@ -25,6 +28,7 @@ export default function ChildSwitcher() {
           <Chip
             key={id}
             label={firstName}
+            maxWidth={LONGEST_CHIP}
             dot={CHILD_COLORS[color].swatch}
             selected={id === shown.id}
             onLayout={measure(id)}

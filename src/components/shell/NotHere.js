@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../common/Button';
-import { returnToHorizon } from '../common/routes';
+import { returnToHorizon } from '../common/navigation';
 import ProblemPage from './ProblemPage';
 
 export default function NotHere() {

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OverlayContext, useOverlayStack } from '../../hooks/useOverlay';
+import { OnTopContext, OverlayContext, useOverlayStack } from '../../hooks/useOverlay';
 import { usePalette } from '../../hooks/usePalette';
 import { useSnack } from '../../hooks/useSnack';
 import Snackbar from './Snackbar';
@@ -52,12 +52,14 @@ export default function ScreenFrame({ children }) {
         >
           {children}
         </View>
-        {stack.map(({ id, Component, props, close }, position) => (
+        {stack.map(({ id, Component, props, close }) => (
           <View
             key={id}
-            style={[StyleSheet.absoluteFill, position < stack.length - 1 && styles.waiting]}
+            style={[StyleSheet.absoluteFill, id !== stack.at(-1).id && styles.waiting]}
           >
-            <Component {...props} close={close} />
+            <OnTopContext value={id === stack.at(-1).id}>
+              <Component {...props} close={close} />
+            </OnTopContext>
           </View>
         ))}
         <CurrentSnack />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../common/Button';
 import QuietNote from '../common/QuietNote';
-import { openChildForm } from '../common/routes';
+import { openChildForm } from '../common/navigation';
 
 export default function Welcome() {
   const { t } = useTranslation();

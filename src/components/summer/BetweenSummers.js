@@ -3,7 +3,7 @@ import { useToday } from '../../hooks/useToday';
 import { useWording } from '../../hooks/useWording';
 import { TOUCH } from '../../utils/tokens';
 import Icon from '../common/Icon';
-import { openSummer } from '../common/routes';
+import { openSummer } from '../common/navigation';
 import Tappable from '../common/Tappable';
 import Type from '../common/Type';
 

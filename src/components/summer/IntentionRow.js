@@ -35,7 +35,6 @@ function IntentionRow({ intention, childId, isEdited, onEdit }) {
   const palette = usePalette();
   const { run, attempt } = useAction();
   const swipeable = useRef(null);
-  const isSwiped = useRef(false);
   const { id, text, done } = intention;
   const hasDraft = useJournal(({ drafts }) => Boolean(findById(drafts, draftIds.intention(id))));
 
@@ -64,12 +63,12 @@ function IntentionRow({ intention, childId, isEdited, onEdit }) {
       ref={swipeable}
       renderRightActions={renderBin}
       rightThreshold={BIN_WIDTH * 0.7}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
+
       onSwipeableWillOpen={remove}
     >
       <View style={[styles.row, { backgroundColor: palette.card }]}>
         <Tappable
+          draggable
           role="checkbox"
           label={text}
           aria-checked={done}
@@ -80,7 +79,8 @@ function IntentionRow({ intention, childId, isEdited, onEdit }) {
         </Tappable>
         <Tappable
           label={t('intentions.edit', { text })}
-          onPress={() => isSwiped.current || onEdit(id)}
+          draggable
+          onPress={() => onEdit(id)}
           style={styles.words}
         >
           <Type>{text}</Type>

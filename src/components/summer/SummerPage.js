@@ -8,7 +8,7 @@ import { COLUMN, GUTTER } from '../../utils/tokens';
 import Chip from '../common/Chip';
 import { LONG_LIST } from '../common/longList';
 import PageTitle from '../common/PageTitle';
-import { openMilestoneForm } from '../common/routes';
+import { openMilestoneForm } from '../common/navigation';
 import SectionHeading from '../common/SectionHeading';
 import MemoryCard from '../memory/MemoryCard';
 import MilestoneRow from '../milestones/MilestoneRow';
