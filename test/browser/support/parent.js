@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { backupOf } from './backups';
 
 // What a parent does, by the names that a screen reader would give the controls.
 
@@ -86,6 +87,13 @@ export async function replaceAllWith(page, backup) {
   await tap(page, 'Replace all');
   await tap(named(page, 'dialog', 'Replace everything on this phone?'), 'Replace all');
   await expect(dialog(page)).toBeHidden();
+}
+
+/** A phone that already holds `records`, opened at `path`. */
+export async function startWith(page, records, path = '/') {
+  await page.goto('/');
+  await replaceAllWith(page, backupOf(records));
+  await page.goto(path);
 }
 
 /** Exports, and returns the file's name and text. */

@@ -61,3 +61,26 @@ export const moveAppTo = (page, state) =>
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
+
+/** Makes every write of a file wait. Returns the function that lets them through. */
+export async function holdWrites(page) {
+  const release = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    const { createWritable } = FileSystemFileHandle.prototype;
+    FileSystemFileHandle.prototype.createWritable = function slowly() {
+      return promise.then(() => createWritable.call(this));
+    };
+    return resolve;
+  });
+  return () => release.evaluate((resolve) => resolve());
+}
+
+/** From the next launch on, the stored records cannot be read. */
+export const breakReads = (page) =>
+  page.addInitScript(() => {
+    Object.defineProperty(Storage.prototype, 'length', {
+      get() {
+        throw new Error('The disk did not answer.');
+      },
+    });
+  });

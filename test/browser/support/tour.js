@@ -4,7 +4,7 @@ import { createWording } from '../../../src/i18n/wording';
 import { range } from '../../../src/utils/lists';
 import { backupOf } from './backups';
 import { backupFile, button, dialog, field, offerFile, tap } from './parent';
-import { drawPhoto, storedText } from './phone';
+import { breakReads, drawPhoto, holdWrites, storedText } from './phone';
 
 const longest = (name, start = '') =>
   `${start}${'Wilhelmina-Maximiliana Woolworthington wandered on. '.repeat(40)}`.slice(
@@ -135,15 +135,7 @@ async function importing({ page, t, look, tab, open, dismiss }) {
   await look('bad-backup', button(page, t('common.ok')));
   await dismiss();
 
-  // A slow disk keeps the progress on screen.
-  const release = await page.evaluateHandle(() => {
-    const { promise, resolve } = Promise.withResolvers();
-    const { createWritable } = FileSystemFileHandle.prototype;
-    FileSystemFileHandle.prototype.createWritable = function slowly() {
-      return promise.then(() => createWritable.call(this));
-    };
-    return resolve;
-  });
+  const release = await holdWrites(page);
   await offer(
     backupOf({
       summers: [{ seasonYear: 2024, memoryTitle: 'The long way home', photo }],
@@ -151,7 +143,7 @@ async function importing({ page, t, look, tab, open, dismiss }) {
     }),
   );
   await look('progress', page.getByRole('progressbar'));
-  await release.evaluate((resolve) => resolve());
+  await release();
   await look('import-preview', page.getByRole('radiogroup'));
   await dismiss();
 
@@ -182,14 +174,7 @@ async function troubles({ page, t, look, open }) {
   await look('recovery', button(page, t('recovery.restore')));
   await tap(page, t('recovery.erase'));
   await look('erase');
-  await page.addInitScript(() => {
-    localStorage.setItem('sunkept:9-unreadable:pointer', '');
-    const { getItem } = Storage.prototype;
-    Storage.prototype.getItem = function failing(key) {
-      if (key.startsWith('sunkept:')) throw new Error('The disk did not answer.');
-      return getItem.call(this, key);
-    };
-  });
+  await breakReads(page);
   await open('/');
   await look('reopen', page.getByText(t('problems.reopenTitle')));
 }
