@@ -8,25 +8,31 @@ import { backupParts, summerTexts } from './layout';
 import { BACKUP_LIMITS, hasTooManyRecords } from './limits';
 import { createPace } from './pace';
 
-const WRITE_LENGTH = 64 * 1024;
+const WRITE_BYTES = 256 * 1024;
 
-/** Gathers short texts into few writes, and refuses a file that import would find too large. */
+/** Writes all texts through one buffer, and refuses a file that import would find too large. */
 function createOutput(writer) {
   const encoder = new TextEncoder();
-  let waiting = '';
+  const buffer = new Uint8Array(WRITE_BYTES);
+  let filled = 0;
   let size = 0;
 
   async function flush() {
-    const bytes = encoder.encode(waiting);
-    waiting = '';
-    size += bytes.length;
+    size += filled;
     if (size > BACKUP_LIMITS.fileBytes) throw new Refusal('backup.tooLargeToExport');
-    await writer.write(bytes);
+    await writer.write(filled === WRITE_BYTES ? buffer : buffer.slice(0, filled));
+    filled = 0;
   }
 
   async function add(text) {
-    if (waiting.length + text.length > WRITE_LENGTH) await flush();
-    waiting += text;
+    for (let at = 0; at < text.length;) {
+      // The buffer is full before the end of a whole slice, so no character is ever split.
+      const slice = text.slice(at, at + WRITE_BYTES + 1);
+      const { read, written } = encoder.encodeInto(slice, buffer.subarray(filled));
+      filled += written;
+      at += read;
+      if (at < text.length) await flush();
+    }
   }
 
   return { add, flush };

@@ -1,9 +1,11 @@
 import { exportBackup } from '../../../src/services/backup/exportBackup';
 import { keepDraft } from '../../../src/services/drafts';
 import { removePhoto, saveMemory } from '../../../src/services/memories';
+import { range } from '../../../src/utils/lists';
 import { child, family, file, milestone, photo, summer } from './files';
 import { phoneWith } from './phones';
 
+const large = summer('large', { photo: photo('a large one!', { padding: 500_000 }) });
 const photoOf = (phone, at) => `photos/${phone.state().summers[at].photoPath}`;
 
 afterEach(() => jest.useRealTimers());
@@ -37,6 +39,11 @@ test('the file is named for the local day, and is indented JSON in the stated sh
 
 test.each([
   ['three different photos', family()],
+  ['a photo that takes many writes', file({ summers: [large] })],
+  [
+    'text that takes many writes',
+    file({ milestones: range(1, 200).map((n) => milestone(`${n}`, { note: '夏😀'.repeat(250) })) }),
+  ],
   ['a journal that never had a photo', file({ milestones: [milestone('steps')] })],
   ['a journal with no child', file({ children: [] })],
   [
@@ -98,7 +105,6 @@ test('an edit made while the file is written does not reach it', async () => {
 });
 
 test.each([1, 2, 3, 4])('if write %i fails, nothing is shared and no file is left', async (nth) => {
-  const large = summer('large', { photo: photo('large', { padding: 100_000 }) });
   const phone = await phoneWith(file({ summers: [large] }));
   phone.failWrite(nth);
   await expect(exportBackup(phone.app)).rejects.toMatchObject({ key: 'errors.noSpace' });
