@@ -18,7 +18,14 @@ import {
   tap,
   tile,
 } from './support/parent';
-import { drawPhoto, filesIn, photoFiles, storedText, storedValues } from './support/phone';
+import {
+  closeApp,
+  drawPhoto,
+  filesIn,
+  photoFiles,
+  storedText,
+  storedValues,
+} from './support/phone';
 import { expect, test } from './support/test';
 
 const TABS = ['Horizon', 'This Summer', 'Milestones', 'Book', 'Settings'];
@@ -199,7 +206,7 @@ test('11. Round-trip import', async ({ page }) => {
   const photos = await photoFiles(page);
   const exported = await exportBackup(page);
 
-  await page.goto('/metadata.json');
+  await closeApp(page);
   await page.evaluate(async () => {
     localStorage.clear();
     await (await navigator.storage.getDirectory()).remove({ recursive: true });

@@ -11,6 +11,7 @@ import {
   tap,
 } from './support/parent';
 import {
+  closeApp,
   drawPhoto,
   fillDisk,
   filesIn,
@@ -124,11 +125,8 @@ test('Cancel ends an import or an export, and leaves no file', async ({ page }) 
 });
 
 test('an export names the summer whose photo is missing', async ({ page }) => {
-  await startWith(
-    page,
-    { summers: [{ ...OURS.summers[0], photo: await drawPhoto(page) }] },
-    '/metadata.json',
-  );
+  await startWith(page, { summers: [{ ...OURS.summers[0], photo: await drawPhoto(page) }] });
+  await closeApp(page);
   await page.evaluate(async () => {
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('photos');
     for await (const name of folder.keys()) await folder.removeEntry(name);

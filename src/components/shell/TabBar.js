@@ -39,7 +39,7 @@ function Tab({ icon, label, isOpen, onPress }) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={[styles.tab, { flexGrow: Math.max(label.length, 8) }]}
+      style={styles.tab}
     >
       <Icon name={isOpen ? icon : `${icon}-outline`} size={23} tone={tone} />
       <Type
@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   tabs: { ...COLUMN, flexDirection: 'row' },
   tab: {
-    flexBasis: 0,
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: TOUCH,
     minHeight: 58,
     alignItems: 'center',

@@ -84,3 +84,10 @@ export const breakReads = (page) =>
       },
     });
   });
+
+/** Ends the app, and stays where its storage can be reached. */
+export async function closeApp(page) {
+  const body = '<link rel="icon" href="data:,">';
+  await page.route('/closed', (route) => route.fulfill({ contentType: 'text/html', body }));
+  await page.goto('/closed');
+}
