@@ -1,6 +1,6 @@
 import { mergeUnasked } from '../domain/merge/unasked';
 import { familyRecords, photosIn } from '../domain/records';
-import { createPace } from './backup/pace';
+import { createPace } from './pace';
 import { surveyPhotos } from './backup/surveyPhotos';
 import { removeTraces } from './traces';
 
@@ -47,9 +47,12 @@ export async function restoreSetAside(app) {
   await dropAdopted(app);
 }
 
-export async function eraseSetAside(app) {
+/** Erases the journals that `isMeant` picks, with those that they had adopted. */
+export async function eraseSetAside(app, isMeant = () => true) {
   await app.journal.change((state) => {
-    const ids = state.setAside.map(({ id }) => id);
+    const ids = state.setAside
+      .filter(isMeant)
+      .flatMap(({ id, copy }) => [id, ...(copy?.adopted ?? [])]);
     return { adopted: adopting(state, ids) };
   });
   await dropAdopted(app);

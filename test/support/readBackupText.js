@@ -1,4 +1,4 @@
-import { createPace } from '../../src/services/backup/pace';
+import { createPace } from '../../src/services/pace';
 import { readBackup } from '../../src/services/backup/readBackup';
 import { Refusal } from '../../src/utils/refusal';
 

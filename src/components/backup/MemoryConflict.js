@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useTextScale';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { RADIUS } from '../../utils/tokens';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useTextScale';
 import { usePalette } from '../../hooks/usePalette';
 import { COLUMN, GUTTER, TOUCH } from '../../utils/tokens';
 import Button from './Button';

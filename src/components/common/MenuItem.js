@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useTextScale';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Tappable from './Tappable';
 import Type from './Type';
 
 export default function MenuItem({ icon, label, value, ...props }) {
+  const largeText = useLargeText();
   return (
     <Tappable label={label} accessibilityValue={{ text: value }} style={styles.item} {...props}>
-      <IconTile name={icon} />
+      {!largeText && <IconTile name={icon} />}
       <View style={styles.words}>
         <Type>{label}</Type>
         {Boolean(value) && (

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'reac
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useTextScale';
 import { usePalette } from '../../hooks/usePalette';
 import { COLUMN, GUTTER, RADIUS } from '../../utils/tokens';
 import Layer from './Layer';

@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useTextScale';
 import IconTile from './IconTile';
 import Type from './Type';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import { usePalette } from '../../hooks/usePalette';
 import Field, { useFieldBox } from './Field';
 import { useTypeStyle } from './Type';
@@ -16,6 +17,7 @@ export default function TextField({
   ...props
 }) {
   const palette = usePalette();
+  const textScale = useTextScale();
   const [focused, setFocused] = useState(false);
 
   return (
@@ -35,7 +37,11 @@ export default function TextField({
             setFocused(false);
             onBlur?.();
           }}
-          style={[useTypeStyle(), styles.input, height && [styles.tall, { minHeight: height }]]}
+          style={[
+            useTypeStyle(),
+            styles.input,
+            height && [styles.tall, { minHeight: height * textScale }],
+          ]}
           {...props}
         />
         {children}

@@ -1,4 +1,4 @@
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useTextScale';
 import Type from './Type';
 
 const LONG_TITLE = 30;

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SUMMER_COUNT } from '../../domain/limits';
 import { useCalendar } from '../../hooks/useChild';
-import { useTextScale } from '../../hooks/useLargeText';
+import { useTextScale } from '../../hooks/useTextScale';
 import { range } from '../../utils/lists';
 import { COLUMN } from '../../utils/tokens';
 import SummerTile from './SummerTile';

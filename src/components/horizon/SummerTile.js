@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasMemory } from '../../domain/memories';
 import { useSummerRecord } from '../../hooks/useChild';
+import { useTextScale } from '../../hooks/useTextScale';
 import { usePalette } from '../../hooks/usePalette';
 import { say } from '../../hooks/useSnack';
 import { useWording } from '../../hooks/useWording';
@@ -12,6 +13,8 @@ import { openSummer } from '../common/navigation';
 import Tappable from '../common/Tappable';
 import Type from '../common/Type';
 
+const HEIGHT = 84;
+const BADGE = 24;
 const RING_GAP = 4;
 
 function Corner({ phase, hasWordsOnly }) {
@@ -45,6 +48,7 @@ function Corner({ phase, hasWordsOnly }) {
 export default function SummerTile({ child, summer, isNarrow }) {
   const { t, longDay } = useWording();
   const palette = usePalette();
+  const scale = useTextScale();
   const { year, index, label, age, phase, start } = summer;
   const record = useSummerRecord(child, year);
   const isFuture = phase === 'future';
@@ -61,7 +65,7 @@ export default function SummerTile({ child, summer, isNarrow }) {
       onPress={() =>
         isFuture ? say('horizon.notYet', { values: { date: longDay(start) } }) : openSummer(year)
       }
-      style={styles.tile}
+      style={[styles.tile, { minHeight: HEIGHT * scale }]}
     >
       {phase === 'current' && <View style={[styles.ring, { borderColor: palette.accent }]} />}
       <View
@@ -78,7 +82,7 @@ export default function SummerTile({ child, summer, isNarrow }) {
             kind={photo ? 'badge' : 'numeral'}
             tone={photo ? 'ink' : tone}
             centered
-            style={photo ? styles.badge : styles.numeral}
+            style={photo ? [styles.badge, { minWidth: BADGE * scale }] : styles.numeral}
           >
             {index}
           </Type>
@@ -107,7 +111,7 @@ const styles = StyleSheet.create({
   },
   face: {
     flexGrow: 1,
-    minHeight: 84,
+
     borderRadius: RADIUS.tile,
     justifyContent: 'space-between',
     overflow: 'hidden',
@@ -116,12 +120,11 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'flex-end' },
   numeral: { marginLeft: 10, marginTop: 8 },
   badge: {
-    minWidth: 24,
     marginLeft: 7,
     marginTop: 7,
     paddingVertical: 2,
     paddingHorizontal: 4,
-    borderRadius: 12,
+    borderRadius: BADGE,
     backgroundColor: FIXED.paper,
     overflow: 'hidden',
   },

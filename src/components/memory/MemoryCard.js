@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasMemory, memoryOf } from '../../domain/memories';
 import { useSummerRecord } from '../../hooks/useChild';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useTextScale';
 import { RADIUS } from '../../utils/tokens';
 import Card from '../common/Card';
 import Icon from '../common/Icon';

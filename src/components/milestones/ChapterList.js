@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useCalendar, useChapters } from '../../hooks/useChild';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useTextScale';
 import { COLUMN, GUTTER, SHADOW } from '../../utils/tokens';
 import Button from '../common/Button';
 import { LONG_LIST } from '../common/longList';
@@ -54,6 +54,16 @@ export default function ChapterList({ child, onSearch }) {
     [rows, child.birthDate, firstYear],
   );
 
+  // In large text, a floating button would cover too much of the list.
+  const addButton = (
+    <Button
+      icon="add"
+      label={t('milestones.add')}
+      onPress={openMilestoneForm}
+      style={!largeText && styles.floating}
+    />
+  );
+
   return (
     <View style={styles.page}>
       <FlatList
@@ -61,11 +71,14 @@ export default function ChapterList({ child, onSearch }) {
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        contentContainerStyle={[styles.list, { paddingBottom: largeText ? 160 : 80 }]}
+        contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <PageTitle title={t('milestones.title')}>
-            <RoundButton icon="search-outline" label={t('search.name')} onPress={onSearch} />
-          </PageTitle>
+          <>
+            <PageTitle title={t('milestones.title')}>
+              <RoundButton icon="search-outline" label={t('search.name')} onPress={onSearch} />
+            </PageTitle>
+            {largeText && addButton}
+          </>
         }
         ListEmptyComponent={
           <QuietNote
@@ -75,19 +88,14 @@ export default function ChapterList({ child, onSearch }) {
           />
         }
       />
-      <Button
-        icon="add"
-        label={t('milestones.add')}
-        onPress={openMilestoneForm}
-        style={styles.add}
-      />
+      {!largeText && addButton}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { ...COLUMN, flex: 1 },
-  list: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4 },
+  list: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 80 },
   heading: {
     paddingHorizontal: 4,
     paddingVertical: 6,
@@ -96,7 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 8,
   },
-  add: {
+  floating: {
     position: 'absolute',
     right: GUTTER,
     bottom: GUTTER,

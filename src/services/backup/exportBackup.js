@@ -6,7 +6,7 @@ import { Refusal } from '../../utils/refusal';
 import { shareFile } from '../outbox';
 import { backupParts, summerTexts } from './layout';
 import { BACKUP_LIMITS, hasTooManyRecords } from './limits';
-import { createPace } from './pace';
+import { createPace } from '../pace';
 
 const WRITE_BYTES = 256 * 1024;
 
@@ -42,7 +42,7 @@ function createOutput(writer) {
 async function readPhoto(folder, name) {
   const data = await folder.readBase64(name).catch(() => '');
   const photo = inspectPhoto(data);
-  return photo && photo.size <= BACKUP_LIMITS.photoBytes ? { mime: photo.mime, data } : null;
+  return photo && photo.size <= BACKUP_LIMITS.photoBytes ? { ...photo, data } : null;
 }
 
 /** Returns the summers whose photo had to be left out. */
@@ -84,7 +84,8 @@ export async function exportBackup(app, watching) {
 
   await journal.settle();
   const state = journal.store.getState();
-  if (state.status !== 'ready') throw new Refusal('errors.unreadable');
+  // An unreadable store leaves the safety copy's records in the state, which are worth saving.
+  if (state.status !== 'ready' && !state.children.length) throw new Refusal('errors.unreadable');
   const records = familyRecords(state);
   if (hasTooManyRecords(records)) throw new Refusal('backup.tooLargeToExport');
 

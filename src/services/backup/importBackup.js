@@ -9,7 +9,7 @@ import { removeTraces } from '../traces';
 import { invalid } from './invalid';
 import { backupSize } from './layout';
 import { BACKUP_LIMITS, hasTooManyRecords } from './limits';
-import { createPace } from './pace';
+import { createPace } from '../pace';
 import { readBackup, refuseAsUnreadable } from './readBackup';
 import { surveyPhotos } from './surveyPhotos';
 

@@ -41,7 +41,9 @@ export function* backupParts(records, now) {
 /** A summer's text in pieces. Base64 needs no escaping, so it goes in as it is. */
 export function summerTexts(summer, photo) {
   if (!photo) return [recordText({ ...summer, photoPath: null, photo: null })];
-  const text = recordText({ ...summer, photo: { mime: photo.mime, data: '' } });
+  // The file's own name differs from phone to phone, and equal journals should give equal backups.
+  const photoPath = `summer-${summer.seasonYear}.${photo.extension}`;
+  const text = recordText({ ...summer, photoPath, photo: { mime: photo.mime, data: '' } });
   const gap = text.lastIndexOf('"');
   return [text.slice(0, gap), photo.data, text.slice(gap)];
 }
@@ -51,7 +53,7 @@ export function backupSize(records, sizeOfPhoto) {
   const encoder = new TextEncoder();
   let size = 0;
   for (const part of backupParts(records, new Date())) {
-    const photo = part.photoPath && { mime: 'image/jpeg', data: '' };
+    const photo = part.photoPath && { mime: 'image/jpeg', extension: 'jpg', data: '' };
     const text = typeof part === 'string' ? part : summerTexts(part, photo).join('');
     size += encoder.encode(text).length + (photo ? base64Length(sizeOfPhoto(part.photoPath)) : 0);
   }

@@ -1,7 +1,7 @@
 import { localDay } from '../../domain/days';
 import { FONT_FILES } from '../../utils/fontFiles';
 import { Refusal, refusingAs } from '../../utils/refusal';
-import { createPace } from '../backup/pace';
+import { createPace } from '../pace';
 import { mustFind } from '../editing';
 import { shareFile } from '../outbox';
 import { bookHtml } from './bookHtml';

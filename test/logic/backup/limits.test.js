@@ -1,6 +1,6 @@
 import { exportBackup } from '../../../src/services/backup/exportBackup';
 import { BACKUP_LIMITS } from '../../../src/services/backup/limits';
-import { createPace } from '../../../src/services/backup/pace';
+import { createPace } from '../../../src/services/pace';
 import { readBackup } from '../../../src/services/backup/readBackup';
 import { range } from '../../../src/utils/lists';
 import { makeJpeg } from '../../support/fakePhone';
