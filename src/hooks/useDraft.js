@@ -14,6 +14,7 @@ export function useDraft({ id, childId, saved }) {
   const [found] = useState(() => findById(app.journal.store.getState().drafts, id));
   const form = useValues(saved, found?.values);
   const unwritten = useRef(null);
+  const isUnsaved = useRef(Boolean(found));
   const timer = useRef(null);
 
   function takeUnwritten() {
@@ -31,18 +32,22 @@ export function useDraft({ id, childId, saved }) {
   return {
     ...form,
     wasRestored: Boolean(found),
+    isUnsaved: () => isUnsaved.current,
     flush,
     change(name, value) {
       form.change(name, value);
+      isUnsaved.current = true;
       unwritten.current = { ...form.values, ...unwritten.current, [name]: value };
       timer.current ??= setTimeout(flush, WRITE_EVERY_MS);
     },
     /** Runs a save, which clears the draft in its own commit. If it fails, the draft is kept. */
     async saveWith(save) {
       const values = takeUnwritten();
+      isUnsaved.current = false;
       try {
         return await save(form.values);
       } catch (error) {
+        isUnsaved.current = true;
         write(values);
         throw error;
       }

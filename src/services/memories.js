@@ -37,9 +37,11 @@ export async function draftPhotoFrom(app, place, uri) {
   }
 }
 
-export async function choosePhoto(app, place) {
+export async function choosePhoto(app, place, onPicked) {
   const uri = await app.device.photos.pick();
-  if (uri) await draftPhotoFrom(app, place, uri);
+  if (!uri) return;
+  onPicked?.();
+  await draftPhotoFrom(app, place, uri);
 }
 
 export const removePhoto = (app, place) => draftPhoto(app, place, null);

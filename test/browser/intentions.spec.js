@@ -1,4 +1,15 @@
-import { button, dialog, field, named, openTab, startWith, swipe, tap } from './support/parent';
+import { backupOf } from './support/backups';
+import {
+  button,
+  dialog,
+  field,
+  named,
+  offerBackup,
+  openTab,
+  startWith,
+  swipe,
+  tap,
+} from './support/parent';
 import { fillDisk, moveAppTo, storedText } from './support/phone';
 import { expect, test } from './support/test';
 
@@ -111,4 +122,15 @@ test('a tradition from an earlier summer comes back with a tap, once', async ({ 
   await expect(box(page, 'Pancakes on the first day')).not.toBeChecked();
   await tap(page, 'Suggestions');
   await expect(button(page, 'Pancakes on the first day')).toBeDisabled();
+});
+
+test('an editor left open does not undo a merge', async ({ page }) => {
+  await tap(page, 'Edit “Picnic”');
+  const reworded = { text: 'Picnic by the river', updatedAt: '2025-07-05T10:00:00.000Z' };
+  await offerBackup(page, backupOf({ summers: [{ seasonYear: 2025 }], intentions: [reworded] }));
+  await tap(page, 'Merge');
+  await tap(page, 'Theo');
+  await tap(page, 'Maya');
+  await openTab(page, 'This Summer');
+  await expect(texts(page)).toHaveText(['Picnic by the river', 'Swim', 'Stargaze']);
 });

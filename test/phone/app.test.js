@@ -91,6 +91,23 @@ test('the phone’s entry goes from a first run to a photo that outlasts an upda
   expect(phone.shared).toMatchObject([{ name: 'summers-backup-2025-07-15.json' }]);
 });
 
+test('typing, and keeping its draft, draw nothing outside the form', async () => {
+  const device = createPhoneDevice();
+  await startAgain(device);
+  await openMemoryEditor();
+  phone.nextPhoto = { width: 800, height: 600 };
+  await tap('Choose photo');
+  await tap('Save');
+  await tap('Add milestone');
+
+  // The tile and the memory card beneath the form ask for their photo whenever they are drawn.
+  const asked = jest.spyOn(device.files.photos, 'uri');
+  for (const text of ['F', 'Fi', 'Fir']) await type('Title', text);
+  expect(asked).not.toHaveBeenCalled();
+  await tap('Save');
+  expect(asked).toHaveBeenCalled();
+});
+
 test('a field’s message is spoken', async () => {
   await startAgain();
   await tap('Add a child');

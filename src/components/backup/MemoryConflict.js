@@ -18,6 +18,7 @@ function Version({ side, conflict, onPress }) {
   const palette = usePalette();
   const largeText = useLargeText();
   const { memoryTitle, memoryStory, photoPath } = conflict[side];
+  const photo = photoPath && <Photo thumbnail name={photoPath} style={styles.photo} />;
   const isKept = conflict.kept === side;
   const origin = t(conflict.newer === side ? `backup.newerSides.${side}` : `backup.sides.${side}`);
 
@@ -32,9 +33,9 @@ function Version({ side, conflict, onPress }) {
       <View style={styles.row}>
         <CheckMark checked={isKept} oneOfMany />
         <MemoryWords label={origin} title={memoryTitle} />
-        {photoPath && !largeText && <Photo name={photoPath} style={styles.photo} />}
+        {!largeText && photo}
       </View>
-      {photoPath && largeText && <Photo name={photoPath} style={styles.photo} />}
+      {largeText && photo}
       {Boolean(memoryStory) && (
         <Type kind="caption" tone="muted">
           {memoryStory}

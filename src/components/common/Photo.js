@@ -8,10 +8,11 @@ import Icon from './Icon';
 const WHERE_FACES_ARE = { top: '35%', left: '50%' };
 
 /**
- * A kept photo, decoded at the size that it is shown unless `whole` asks for every pixel. It is
- * never cached on disk, where it would outlive its deletion. With no `label` it is decoration.
+ * A kept photo, held at the size that it is shown unless `whole` asks for every pixel. A `thumbnail`
+ * is never even decoded at full size, which on iOS costs some sharpness. No photo is cached on disk,
+ * where it would outlive its deletion. With no `label` it is decoration.
  */
-export default function Photo({ name, label, fit = 'cover', whole, onSize, style }) {
+export default function Photo({ name, label, fit = 'cover', whole, thumbnail, onSize, style }) {
   const { t } = useTranslation();
   const uri = useApp().device.files.photos.uri(name);
   const [failedUri, setFailedUri] = useState();
@@ -38,7 +39,7 @@ export default function Photo({ name, label, fit = 'cover', whole, onSize, style
         contentPosition={fit === 'cover' ? WHERE_FACES_ARE : 'center'}
         cachePolicy="memory"
         allowDownscaling={!whole}
-        enforceEarlyResizing={!whole}
+        enforceEarlyResizing={thumbnail}
         onLoad={onSize && (({ source }) => onSize(source))}
         onError={() => setFailedUri(uri)}
         style={StyleSheet.absoluteFill}

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { useWording } from '../../hooks/useWording';
 
 const DRAG_DISTANCE = 12;
 
@@ -16,6 +17,7 @@ export default function Tappable({
   style,
   ...props
 }) {
+  const { language } = useWording();
   const downAt = useRef(undefined);
 
   function press(event) {
@@ -28,6 +30,7 @@ export default function Tappable({
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityLanguage={language}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       onPointerDown={draggable && ((event) => (downAt.current = event.nativeEvent.pageX))}

@@ -31,6 +31,7 @@ export function useTypeStyle(kind = 'body', tone = 'text') {
 export default function Type({ kind, tone, centered, style, ...props }) {
   return (
     <Text
+      accessibilityLanguage={useWording().language}
       style={[useTypeStyle(kind, tone), styles.text, centered && styles.centered, style]}
       {...props}
     />

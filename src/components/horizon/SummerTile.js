@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasMemory } from '../../domain/memories';
 import { useSummerRecord } from '../../hooks/useChild';
@@ -18,7 +17,7 @@ const BADGE = 24;
 const RING_GAP = 4;
 
 function Corner({ phase, hasWordsOnly }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const palette = usePalette();
   if (phase === 'current') {
     return (
@@ -76,7 +75,7 @@ export default function SummerTile({ child, summer, isNarrow }) {
             : { backgroundColor: palette.tint },
         ]}
       >
-        {photo && <Photo name={photo} style={StyleSheet.absoluteFill} />}
+        {photo && <Photo thumbnail name={photo} style={StyleSheet.absoluteFill} />}
         <View style={styles.top}>
           <Type
             kind={photo ? 'badge' : 'numeral'}

@@ -7,7 +7,7 @@ import { useCalendar, useSummerRecord } from '../../hooks/useChild';
 import { useDraft } from '../../hooks/useDraft';
 import { useOverlay } from '../../hooks/useOverlay';
 import { draftIds } from '../../services/drafts';
-import { draftPhotoFrom, photoBeingEdited, removePhoto, saveMemory } from '../../services/memories';
+import { choosePhoto, photoBeingEdited, removePhoto, saveMemory } from '../../services/memories';
 import Dialog from '../common/Dialog';
 import FormPage from '../common/FormPage';
 import Hint from '../common/Hint';
@@ -47,11 +47,8 @@ export default function MemoryForm({ child, year }) {
   async function choose() {
     // Android may end the app while its picker is open.
     await draft.flush();
-    const uri = await app.device.photos.pick().catch(explainRefusal);
-    if (!uri) return;
-    const work = draftPhotoFrom(app, place, uri);
-    setPreparation(work);
-    await work.finally(() => setPreparation(null));
+    const work = choosePhoto(app, place, () => setPreparation(work));
+    await work.finally(() => setPreparation(null)).catch(explainRefusal);
   }
 
   const save = () => draft.saveWith((values) => saveMemory(app, { ...place, ...values }));

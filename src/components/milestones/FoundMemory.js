@@ -22,7 +22,7 @@ export default function FoundMemory({ memory: { memoryTitle, memoryStory, photoP
     >
       <Card style={styles.card}>
         {photoPath ? (
-          <Photo name={photoPath} style={styles.photo} />
+          <Photo thumbnail name={photoPath} style={styles.photo} />
         ) : (
           <IconTile name="sunny-outline" size={THUMBNAIL} />
         )}

@@ -31,7 +31,9 @@ const Results = memo(function Results({ child, query }) {
 
   return (
     <FlatList
+      key={query}
       {...LONG_LIST}
+      initialNumToRender={6}
       data={search(index, query)}
       renderItem={renderItem}
       keyboardDismissMode="on-drag"

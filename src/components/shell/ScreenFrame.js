@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnTopContext, OverlayContext, useOverlayStack } from '../../hooks/useOverlay';
 import { usePalette } from '../../hooks/usePalette';
@@ -27,7 +27,8 @@ export default function ScreenFrame({ children }) {
 
   const present = useCallback(
     (Component, props) => {
-      opener.current = focused.current ?? opener.current;
+      // Giving the focus back to a field would raise the keyboard over a form that may be closing.
+      if (!Keyboard.isVisible()) opener.current = focused.current ?? opener.current;
       return push(Component, props);
     },
     [push],

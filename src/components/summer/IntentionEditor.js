@@ -16,7 +16,9 @@ export default function IntentionEditor({ intention, childId, onDone, onDelete }
   const draft = useDraft({ id: draftIds.intention(id), childId, saved: { text } });
   const { run, fieldOf } = useAction();
 
-  const save = () => run(() => draft.saveWith((values) => rewordIntention(app, id, values)));
+  // Saving untouched words again could undo what a merge has brought meanwhile.
+  const save = () =>
+    !draft.isUnsaved() || run(() => draft.saveWith((values) => rewordIntention(app, id, values)));
   const finish = async () => (await save()) && onDone();
   useLastChance(save);
 

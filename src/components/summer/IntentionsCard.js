@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_INTENTIONS } from '../../domain/limits';
@@ -16,9 +17,12 @@ import SuggestionsSheet from './SuggestionsSheet';
 export default function IntentionsCard({ child, summer }) {
   const { t } = useTranslation();
   const present = useOverlay();
+  const navigation = useNavigation();
   const intentions = useIntentions(child, summer.year);
   const [editedId, setEditedId] = useState(null);
   const isFull = intentions.length >= MAX_INTENTIONS;
+
+  useEffect(() => navigation.addListener('blur', () => setEditedId(null)), [navigation]);
 
   return (
     <Card style={styles.card}>
