@@ -11,7 +11,7 @@ const SOUTHERN_REGIONS =
 export const hemisphereOfRegion = (region) =>
   SOUTHERN_REGIONS.split(' ').includes(region) ? 'south' : 'north';
 
-export const summerWindow = (year, hemisphere) =>
+const summerWindow = (year, hemisphere) =>
   hemisphere === 'north'
     ? { start: `${year}-06-01`, end: `${year}-08-31` }
     : { start: `${year}-12-01`, end: shiftDay(`${year + 1}-03-01`, -1, 'day') };

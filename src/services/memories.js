@@ -17,7 +17,7 @@ export function photoBeingEdited(drafts, { childId, year }, summer) {
 }
 
 /** Resizes the picture at `uri` into the app's folder, as the photo of the summer's draft. */
-export async function draftPhotoFrom(app, place, uri) {
+async function draftPhotoFrom(app, place, uri) {
   const { files, photos } = app.device;
   const lease = app.journal.leasePhotos();
   const temporary = [uri];

@@ -28,6 +28,7 @@ export const FIXED = {
   ink: '#1F1B17',
   paper: '#FFFFFF',
   shade: 'rgba(20, 19, 18, 0.72)',
+  umber: '#2E1800',
   night: '#000000',
 };
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { usePalette } from '../../hooks/usePalette';
 import { FIXED, RADIUS } from '../../utils/tokens';
 
@@ -18,11 +18,12 @@ export default function Leaf({ page, position, isOpen, children }) {
     const angle = Math.acos(1 - clamp(turned, 0, 1));
     return {
       opacity: Math.abs(turned) < 1 ? 1 : 0,
-      transform: [{ perspective: 2400 }, { rotateY: `${-angle}rad` }],
+      transform: [{ perspective: 3600 }, { rotateY: `${-angle}rad` }],
     };
   });
   const shadow = useAnimatedStyle(() => ({
-    opacity: clamp(Math.abs(position.get() - page), 0, 1) * 0.22,
+    // Darkest beneath another leaf, and a little as it turns from the light.
+    opacity: interpolate(position.get() - page, [-1, 0, 1], [0.3, 0, 0.08], 'clamp'),
   }));
 
   return (
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
     transformOrigin: 'left center',
     overflow: 'hidden',
   },
-  shadow: { position: 'absolute', inset: 0, backgroundColor: FIXED.night },
+  shadow: { position: 'absolute', inset: 0, backgroundColor: FIXED.umber },
   untouchable: { pointerEvents: 'none' },
 });

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCalendar, useChapters } from '../../hooks/useChild';
+import { useToday } from '../../hooks/useToday';
 import { useWording } from '../../hooks/useWording';
 import { COLUMN, GUTTER } from '../../utils/tokens';
 import Chip from '../common/Chip';
@@ -20,9 +21,11 @@ const clearOfKeyboard = (props) => <KeyboardAwareScrollView {...props} bottomOff
 export default function SummerPage({ child, year, children }) {
   const { t, monthDay } = useWording();
   const insets = useSafeAreaInsets();
-  const summer = useCalendar(child).summer(year);
+  const calendar = useCalendar(child);
+  const summer = calendar.summer(year);
   const milestones = useChapters(child).get(year);
   const count = milestones?.length;
+  const chapterHasBegun = calendar.chapterOf(useToday()) >= year || count > 0;
 
   const renderItem = useCallback(
     ({ item, index }) => (
@@ -57,13 +60,15 @@ export default function SummerPage({ child, year, children }) {
           {children}
           <MemoryCard child={child} year={year} />
           <IntentionsCard child={child} summer={summer} />
-          <SectionHeading style={styles.chapter} title={t('summer.chapter', { year })}>
-            <Chip
-              icon="add"
-              label={t('milestones.add')}
-              onPress={() => openMilestoneForm({ year })}
-            />
-          </SectionHeading>
+          {chapterHasBegun && (
+            <SectionHeading style={styles.chapter} title={t('summer.chapter', { year })}>
+              <Chip
+                icon="add"
+                label={t('milestones.add')}
+                onPress={() => openMilestoneForm({ year })}
+              />
+            </SectionHeading>
+          )}
         </View>
       }
     />
