@@ -1,22 +1,11 @@
-import { openFolder } from './folder';
-
-// Reads the object URL by ranges, because `response.blob()` would copy the whole file first.
+// Streams the object URL, because `response.blob()` would copy the whole file first.
 async function openReader(uri) {
   const { headers, body } = await fetch(uri);
-  await body.cancel();
-  const size = Number(headers.get('Content-Length'));
-  let offset = 0;
+  const reader = body.getReader({ mode: 'byob' });
   return {
-    size,
-    async read(length) {
-      const start = offset;
-      offset = Math.min(size, start + length);
-      if (offset === start) return new Uint8Array();
-      const piece = await fetch(uri, { headers: { Range: `bytes=${start}-${offset - 1}` } });
-      return new Uint8Array(await piece.arrayBuffer());
-    },
-    // Nothing is held open between reads.
-    close: async () => {},
+    size: Number(headers.get('Content-Length')),
+    read: async (length) => (await reader.read(new Uint8Array(length))).value,
+    close: () => reader.cancel(),
   };
 }
 

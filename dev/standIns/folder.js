@@ -1,13 +1,3 @@
-const bytesOf = (base64) => Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
-
-const base64Of = (file) =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result.split(',')[1]);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(file);
-  });
-
 /** A folder in the browser's private file system, with the methods of src/device/folder.js. */
 export async function openFolder(root, folderName) {
   const directory = await root.getDirectoryHandle(folderName, { create: true });
@@ -52,9 +42,9 @@ export async function openFolder(root, folderName) {
     list,
     remove,
     readText: async (name) => (await read(name)).text(),
-    readBase64: async (name) => base64Of(await read(name)),
+    readBase64: async (name) => (await (await read(name)).bytes()).toBase64(),
     writeText: write,
-    writeBase64: async (name, base64) => write(name, bytesOf(base64)),
+    writeBase64: async (name, base64) => write(name, Uint8Array.fromBase64(base64)),
     copyIn: async (uri, name) => write(name, await (await fetch(uri)).blob()),
     openWriter,
   };

@@ -49,8 +49,14 @@ test('the printed book', async ({ page }) => {
   await book.close();
   await page.setContent(html);
 
+  const base64 = (await page.pdf({ preferCSSPageSize: true })).toString('base64');
+
+  // The book allows no script, so its pages are drawn in the app's.
+  await page.goto('/');
   const path = fileURLToPath(import.meta.resolve('unpdf/pdfjs'));
-  await page.route('/pdfjs.mjs', (route) => route.fulfill({ path }));
+  await page.route('/pdfjs.mjs', (route) =>
+    route.fulfill({ path, contentType: 'text/javascript' }),
+  );
   const sources = await page.evaluate(
     async ({ library, base64 }) => {
       const pdf = await (await import(library)).getDocument(Uint8Array.fromBase64(base64)).promise;
@@ -68,7 +74,7 @@ test('the printed book', async ({ page }) => {
     },
     {
       library: '/pdfjs.mjs',
-      base64: (await page.pdf({ preferCSSPageSize: true })).toString('base64'),
+      base64,
     },
   );
   await drawSideBySide(page, 'printed-book', { sources, width: 400, radius: 2 });

@@ -1,11 +1,10 @@
 import { readMemoryForm } from '../domain/forms';
+import { KEPT_PHOTO } from '../domain/limits';
 import { inspectPhoto } from '../domain/photoFormat';
 import { findById, withoutId, withRecord } from '../utils/lists';
 import { Refusal, refusingAs, writing } from '../utils/refusal';
 import { draftIds, keepDraft } from './drafts';
 import { edited, summerToEdit } from './editing';
-
-const KEPT_PHOTO = { maxEdge: 2048, quality: 0.85 };
 
 const draftPhoto = (app, { childId, year }, photoPath) =>
   keepDraft(app, { id: draftIds.memory(childId, year), childId, values: { photoPath } });

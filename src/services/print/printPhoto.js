@@ -1,3 +1,4 @@
+import { KEPT_PHOTO } from '../../domain/limits';
 import { inspectPhoto } from '../../domain/photoFormat';
 import { Refusal } from '../../utils/refusal';
 
@@ -6,8 +7,19 @@ const BEST = { maxEdge: 1800, quality: 0.8 };
 const LEANER_QUALITY = 0.7;
 const SMALLEST_EDGE = 200;
 
+/** The kept file itself, where it needs no turning, stripping or scaling. */
+async function asItIs(folder, name, maxLength) {
+  const base64 = await folder.readBase64(name).catch(() => '');
+  const pixels = base64.length <= maxLength && inspectPhoto(base64)?.barePixels;
+  const fits = pixels && Math.max(pixels.width, pixels.height) <= KEPT_PHOTO.maxEdge;
+  return fits && { ...pixels, base64 };
+}
+
 /** A copy for print of at most `maxLength` in base64, or null if the photo is missing or damaged. */
 export async function printPhoto({ files, photos }, name, maxLength) {
+  const kept = await asItIs(files.photos, name, maxLength);
+  if (kept) return kept;
+
   let options = BEST;
   while (options.maxEdge >= SMALLEST_EDGE) {
     let copy;

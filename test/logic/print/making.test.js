@@ -61,6 +61,21 @@ test('progress rises with each photo, and is complete before the share sheet ans
   await Promise.all([sheet.release(), printing]);
 });
 
+test('a kept photo is printed as it is, unless it has too many pixels', async () => {
+  const usual = photo('usual', { width: 1024, height: 2048 });
+  const summers = [
+    summer('a', { seasonYear: 2022, photo: usual }),
+    summer('b', { seasonYear: 2023, photo: photo('huge', { width: 4000, height: 3000 }) }),
+  ];
+  const phone = await printerWith(file({ children: [child('ines')], summers }), { bare: true });
+  const shrink = jest.spyOn(phone.device.photos, 'shrink');
+  await phone.print();
+  expect(phone.html()).toContain(usual.data);
+  expect(shrink.mock.calls.map(([uri]) => uri)).toEqual([
+    expect.stringContaining(phone.state().summers[1].photoPath),
+  ]);
+});
+
 test('18 photos of noise and 1,000 long milestones stay under 15 MB', async () => {
   const square = photo('noise', { width: 2048, height: 2048 });
   const phone = await printerWith(

@@ -14,9 +14,21 @@ afterEach(() => jest.useRealTimers());
 // As long as the real fonts are on average.
 const FONT = 'Font'.repeat(44_000);
 
-/** A phone that holds `backup`, on 15 July 2025, and can print the book of the child 'ines'. */
-export async function printerWith(backup, options) {
-  const phone = await phoneWith(backup, options);
+const EMPTY_EXIF = Buffer.from('ffd8ffe10008457869660000', 'hex');
+
+function withExif({ photo, ...summer }) {
+  if (!photo) return summer;
+  const bytes = Buffer.concat([EMPTY_EXIF, Buffer.from(photo.data, 'base64').subarray(2)]);
+  return { ...summer, photo: { ...photo, data: bytes.toString('base64') } };
+}
+
+/**
+ * A phone that holds `backup`, on 15 July 2025, and can print the book of the child 'ines'. Unless
+ * they are to be `bare`, its photos get EXIF, so that each must be redrawn.
+ */
+export async function printerWith(backup, { bare, ...options } = {}) {
+  const summers = bare ? backup.summers : backup.summers.map(withExif);
+  const phone = await phoneWith({ ...backup, summers }, options);
   const { device } = phone.app;
   device.readFontBase64 = async () => FONT;
 
