@@ -1,3 +1,5 @@
+import { openFolder } from './folder';
+
 // Streams the object URL, because `response.blob()` would copy the whole file first.
 async function openReader(uri) {
   const { headers, body } = await fetch(uri);

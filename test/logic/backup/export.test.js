@@ -157,10 +157,18 @@ test('the file goes when sharing is unavailable', async () => {
   expect(phone.files('outbox')).toEqual({});
 });
 
-test('a journal that could not be read is not exported as an empty one', async () => {
+test('a journal that could not be read is exported from its safety copy, or not at all', async () => {
   const phone = await phoneWith(family(), { platform: 'android' });
   phone.failReads(/sunkept:/);
   await phone.restart();
+  expect(phone.state().status).toBe('unreadable');
+  expect(await exportBackup(phone.app)).toEqual({ lackingPhotos: [] });
+  expect(JSON.parse(phone.shared[0].text).milestones).toMatchObject(family().milestones);
+
+  for (const path of Object.keys(phone.files()))
+    if (path.startsWith('safety/')) phone.setFile(path, undefined);
+  phone.failReads(/sunkept:/);
+  await phone.restart();
   await expect(exportBackup(phone.app)).rejects.toMatchObject({ key: 'errors.unreadable' });
-  expect(phone.shared).toEqual([]);
+  expect(phone.shared).toHaveLength(1);
 });
