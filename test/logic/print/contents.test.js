@@ -3,7 +3,7 @@ import { child, family, file, intention, milestone, photo, summer } from '../bac
 import { printerWith } from './printer';
 
 async function bookOf(backup, choices) {
-  const phone = await printerWith(backup);
+  const phone = await printerWith(backup, { bare: true });
   await phone.print(choices);
   return phone;
 }
