@@ -74,5 +74,7 @@ module.exports = defineConfig([
   {
     files: ['*.config.js', 'plugins/**', 'test/**', 'bench/**', 'dev/*.config.js', 'dev/tools/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // This rule is for bundled code, and these run in Node.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
 ]);

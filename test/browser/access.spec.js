@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { LANGUAGES } from '../../src/i18n/languages';
 import { button, dialog, startWith } from './support/parent';
 import { expect, test } from './support/test';
