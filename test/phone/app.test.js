@@ -9,6 +9,7 @@ import { createRepository } from '../../src/store/repository';
 import { phone } from './nativeFakes';
 
 const onIos = Platform.OS === 'ios';
+const TAB = onIos ? 'button' : 'tab';
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
@@ -45,7 +46,7 @@ async function addMaya() {
 
 async function openMemoryEditor() {
   await addMaya();
-  await tap('This Summer', 'tab');
+  await tap('This Summer', TAB);
   await tap('Golden memory');
 }
 
@@ -80,12 +81,12 @@ test('the phone’s entry goes from a first run to a photo that outlasts an upda
   });
   expect(phone.photoAt(thumbnail.source.uri)).toMatchObject({ width: 2048, height: 1536 });
 
-  await tap('Book', 'tab');
-  expect(screen.getByRole('tab', { name: 'Book' })).toBeSelected();
+  await tap('Book', TAB);
+  expect(screen.getByRole(TAB, { name: 'Book' })).toBeSelected();
   expect(screen.getByRole('button', { name: 'Maya' })).toBeSelected();
   expect(screen.getByRole('heading')).toHaveTextContent('Lake days');
 
-  await tap('Settings', 'tab');
+  await tap('Settings', TAB);
   await tap('Export backup');
   await tap('I understand');
   expect(phone.shared).toMatchObject([{ name: 'summers-backup-2025-07-15.json' }]);

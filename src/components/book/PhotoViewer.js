@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -14,10 +15,11 @@ import { useZoom } from './useZoom';
 export default function PhotoViewer({ name, label, close }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const closeButton = useRef(null);
   const zoom = useZoom(usePhotoShape(name).ratio);
 
   return (
-    <Layer label={label} onDismiss={close} style={styles.viewer}>
+    <Layer label={label} start={closeButton} onDismiss={close} style={styles.viewer}>
       <StatusBar style="light" />
       <GestureDetector gesture={zoom.gesture}>
         <View collapsable={false} onLayout={zoom.onLayout} style={styles.fill}>
@@ -32,7 +34,7 @@ export default function PhotoViewer({ name, label, close }) {
           label={t(zoom.isZoomed ? 'book.zoomOut' : 'book.zoomIn')}
           onPress={zoom.toggle}
         />
-        <RoundButton icon="close" label={t('common.close')} onPress={close} />
+        <RoundButton ref={closeButton} icon="close" label={t('common.close')} onPress={close} />
       </View>
     </Layer>
   );

@@ -1,24 +1,24 @@
-import { useContext, useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { OnTopContext } from '../../hooks/useOverlay';
+import { readFrom } from './focus';
 
-/** What every sheet, dialog and viewer shares: it holds the focus, and Back or Escape dismisses it. */
-export default function Layer({ label, onDismiss, style, children }) {
+/**
+ * What every sheet, dialog and viewer shares: it holds the focus, a screen reader begins at the ref
+ * `start`, and Back or Escape dismisses it.
+ */
+export default function Layer({ label, start, onDismiss, style, children }) {
   const isOnTop = useContext(OnTopContext);
   const layer = useRef(null);
   const takeFocus = () => layer.current?.focus();
-  const onBack = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
 
+  useBackButton(isOnTop, onDismiss);
   useEffect(() => {
     if (!isOnTop) return;
     takeFocus();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => onBack());
-    return () => subscription.remove();
-  }, [isOnTop]);
+    return readFrom(start.current);
+  }, [isOnTop, start]);
 
   // A keyboard's focus that reaches either end goes back to the start.
   const fence = <View tabIndex={0} importantForAccessibility="no" onFocus={takeFocus} />;
@@ -30,6 +30,8 @@ export default function Layer({ label, onDismiss, style, children }) {
         ref={layer}
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
+        collapsable={false}
         aria-label={label}
         tabIndex={-1}
         onAccessibilityEscape={() => onDismiss()}

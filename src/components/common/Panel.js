@@ -1,5 +1,5 @@
-import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,10 +25,6 @@ export default function Panel({ title, floating, staysOnTap, actions, onDismiss,
   // Large buttons would leave no room for the rest, so they scroll with it.
   const buttonsScroll = useLargeText();
   const heading = useRef(null);
-
-  useEffect(() => {
-    AccessibilityInfo.sendAccessibilityEvent?.(heading.current, 'focus');
-  }, []);
 
   return (
     <>
@@ -61,7 +57,7 @@ export default function Panel({ title, floating, staysOnTap, actions, onDismiss,
             moves && RISE,
           ]}
         >
-          <Layer label={title} onDismiss={onDismiss} style={styles.layer}>
+          <Layer label={title} start={heading} onDismiss={onDismiss} style={styles.layer}>
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"

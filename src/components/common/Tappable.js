@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useWording } from '../../hooks/useWording';
+import { noteTap } from './focus';
 
 const DRAG_DISTANCE = 12;
 
@@ -23,7 +24,9 @@ export default function Tappable({
   function press(event) {
     const wasDragged = Math.abs(event?.nativeEvent?.pageX - downAt.current) > DRAG_DISTANCE;
     downAt.current = undefined;
-    if (!wasDragged) onPress();
+    if (wasDragged) return;
+    noteTap(event?.currentTarget);
+    onPress();
   }
 
   return (

@@ -40,7 +40,7 @@ export default function TextField({
           style={[
             useTypeStyle(),
             styles.input,
-            height && [styles.tall, { minHeight: height * textScale }],
+            height ? [styles.tall, { minHeight: height * textScale }] : styles.oneLine,
           ]}
           {...props}
         />
@@ -63,5 +63,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // With a line height, iOS sets one line too low and hides the words that overflow.
+  oneLine: { lineHeight: undefined },
   tall: { textAlignVertical: 'top' },
 });

@@ -77,14 +77,22 @@ export default function SummerTile({ child, summer, isNarrow }) {
       >
         {photo && <Photo thumbnail name={photo} style={StyleSheet.absoluteFill} />}
         <View style={styles.top}>
-          <Type
-            kind={photo ? 'badge' : 'numeral'}
-            tone={photo ? 'ink' : tone}
-            centered
-            style={photo ? [styles.badge, { minWidth: BADGE * scale }] : styles.numeral}
-          >
-            {index}
-          </Type>
+          {photo ? (
+            <View style={styles.badgePlace}>
+              <Type
+                kind="badge"
+                tone="ink"
+                centered
+                style={[styles.badge, { minWidth: BADGE * scale }]}
+              >
+                {index}
+              </Type>
+            </View>
+          ) : (
+            <Type kind="numeral" tone={tone} style={styles.numeral}>
+              {index}
+            </Type>
+          )}
           <Corner phase={phase} hasWordsOnly={!photo && hasMemory(record)} />
         </View>
         <View style={[styles.foot, isNarrow && styles.stacked, photo && styles.shaded]}>
@@ -116,11 +124,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   outlined: { borderWidth: 1 },
+  // Yoga mirrors vertical margins under wrap-reverse, so what stands here uses padding.
   top: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'flex-end' },
-  numeral: { marginLeft: 10, marginTop: 8 },
+  numeral: { paddingLeft: 10, paddingTop: 8 },
+  badgePlace: { paddingLeft: 7, paddingTop: 7 },
   badge: {
-    marginLeft: 7,
-    marginTop: 7,
     paddingVertical: 2,
     paddingHorizontal: 4,
     borderRadius: BADGE,

@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnTopContext, OverlayContext, useOverlayStack } from '../../hooks/useOverlay';
 import { usePalette } from '../../hooks/usePalette';
 import { useSnack } from '../../hooks/useSnack';
+import { lastTappedControl, readFrom } from '../common/focus';
 import Snackbar from './Snackbar';
 
 function CurrentSnack() {
@@ -20,24 +21,16 @@ function CurrentSnack() {
 export default function ScreenFrame({ children }) {
   const palette = usePalette();
   const { top, left, right } = useSafeAreaInsets();
-  const [stack, push] = useOverlayStack();
+  const [stack, present] = useOverlayStack();
   const isCovered = stack.length > 0;
-  const focused = useRef(null);
-  const opener = useRef(null);
-
-  const present = useCallback(
-    (Component, props) => {
-      // Giving the focus back to a field would raise the keyboard over a form that may be closing.
-      if (!Keyboard.isVisible()) opener.current = focused.current ?? opener.current;
-      return push(Component, props);
-    },
-    [push],
-  );
 
   useEffect(() => {
-    if (isCovered) return;
-    opener.current?.focus?.();
-    opener.current = null;
+    if (!isCovered) return;
+    const opener = lastTappedControl();
+    return () => {
+      opener?.focus?.();
+      readFrom(opener);
+    };
   }, [isCovered]);
 
   return (
@@ -47,8 +40,7 @@ export default function ScreenFrame({ children }) {
           aria-hidden={isCovered}
           inert={isCovered}
           collapsable={false}
-          onFocus={(event) => (focused.current = event.target)}
-          onBlur={() => (focused.current = null)}
+
           style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
         >
           {children}

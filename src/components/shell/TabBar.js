@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { calendarFor } from '../../domain/calendar';
 import { useJournal } from '../../hooks/useApp';
 import { shownChildIn } from '../../hooks/useChild';
@@ -19,6 +19,12 @@ export const TABS = {
   settings: { icon: 'settings', key: 'tabs.settings' },
 };
 
+// iOS has no tab role: to VoiceOver, a tab is a button in a tab bar.
+const ROLES = Platform.select({
+  ios: { bar: { accessibilityRole: 'tabbar' }, tab: 'button' },
+  default: { bar: { role: 'tablist' }, tab: 'tab' },
+});
+
 function useIsGrown() {
   const today = useToday();
   return useJournal((state) => {
@@ -33,7 +39,7 @@ function Tab({ icon, label, isOpen, onPress }) {
   const tone = isOpen ? 'accent' : 'muted';
   return (
     <Tappable
-      role="tab"
+      role={ROLES.tab}
       label={label}
       aria-selected={isOpen}
       accessibilityShowsLargeContentViewer
@@ -72,7 +78,7 @@ export default function TabBar({ state, navigation, insets }) {
         },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View {...ROLES.bar} collapsable={false} style={styles.tabs}>
         {state.routes.map(({ name }, position) => {
           const { icon, key, keyOnceGrown = key } = TABS[name];
           return (

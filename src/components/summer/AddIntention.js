@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useDraft } from '../../hooks/useDraft';
+import { useSteady } from '../../hooks/useSteady';
 import { draftIds } from '../../services/drafts';
 import { addIntention } from '../../services/intentions';
 import RoundButton from '../common/RoundButton';
@@ -17,10 +19,17 @@ export default function AddIntention({ childId, year, disabled }) {
   });
   const { attempt, fieldOf } = useAction();
 
+  // What is typed while one is being saved is the start of the next.
+  const clear = useSteady((added) => {
+    const next = draft.values.text.replace(added, '');
+    if (next) draft.change('text', next);
+    else draft.reset();
+  });
+
   const add = () =>
     attempt(async () => {
       await draft.saveWith(({ text }) => addIntention(app, { childId, year, text, typed: true }));
-      draft.reset();
+      clear(draft.values.text);
     });
 
   return (
@@ -31,7 +40,7 @@ export default function AddIntention({ childId, year, disabled }) {
       disabled={disabled}
       enterKeyHint="done"
       blurOnSubmit={false}
-      onSubmitEditing={add}
+      onSubmitEditing={draft.values.text ? add : Keyboard.dismiss}
       {...fieldOf(draft, 'text')}
     >
       <RoundButton

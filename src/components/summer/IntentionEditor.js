@@ -22,6 +22,12 @@ export default function IntentionEditor({ intention, childId, onDone, onDelete }
   const finish = async () => (await save()) && onDone();
   useLastChance(save);
 
+  /** Saves first, so that Undo brings back the new words. */
+  async function remove() {
+    await save();
+    onDelete();
+  }
+
   return (
     <TextField
       bare
@@ -36,7 +42,7 @@ export default function IntentionEditor({ intention, childId, onDone, onDelete }
         icon="trash-outline"
         tone="danger"
         label={t('intentions.delete', { text })}
-        onPress={onDelete}
+        onPress={remove}
       />
       <RoundButton
         icon="checkmark-circle"
