@@ -8,8 +8,11 @@ import { useValues } from './useValues';
 
 const WRITE_EVERY_MS = 400;
 
-/** A form's values, kept on the phone as they are typed, apart from the saved record. */
-export function useDraft({ id, childId, saved }) {
+/**
+ * A form's values, kept on the phone as they are typed, apart from the saved record. The draft holds
+ * only the fields that were touched and those `alwaysKept`, so it cannot hide what a merge brings.
+ */
+export function useDraft({ id, childId, saved, alwaysKept = [] }) {
   const app = useApp();
   const [found] = useState(() => findById(app.journal.store.getState().drafts, id));
   const form = useValues(saved, found?.values);
@@ -37,7 +40,8 @@ export function useDraft({ id, childId, saved }) {
     change(name, value) {
       form.change(name, value);
       isUnsaved.current = true;
-      unwritten.current = { ...form.values, ...unwritten.current, [name]: value };
+      const kept = Object.fromEntries(alwaysKept.map((other) => [other, form.values[other]]));
+      unwritten.current = { ...kept, ...unwritten.current, [name]: value };
       timer.current ??= setTimeout(flush, WRITE_EVERY_MS);
     },
     /** Runs a save, which clears the draft in its own commit. If it fails, the draft is kept. */
@@ -54,6 +58,7 @@ export function useDraft({ id, childId, saved }) {
     },
     discard() {
       takeUnwritten();
+      isUnsaved.current = false;
       dropDraft(app, id).catch(sayFailure);
     },
   };

@@ -5,7 +5,14 @@ import { Refusal } from '../utils/refusal';
 export const useSnack = create(() => ({ snack: null }));
 
 export const say = (key, { values, undo } = {}) =>
-  useSnack.setState({ snack: { key, values, undo } });
+  useSnack.setState(({ snack }) => {
+    const earlier = undo && snack?.undo && (snack.undo === undo ? snack.earlier : snack);
+    return { snack: { key, values, undo, earlier } };
+  });
+
+/** After an Undo, offers that of the deletion just before it. */
+export const sayEarlier = () =>
+  useSnack.setState(({ snack }) => ({ snack: snack?.earlier ?? null }));
 
 export const hush = () => useSnack.setState({ snack: null });
 

@@ -1,3 +1,4 @@
+import { backupOf } from './support/backups';
 import {
   addChild,
   button,
@@ -8,6 +9,7 @@ import {
   fillIn,
   keepMemory,
   named,
+  offerBackup,
   openTab,
   save,
   shown,
@@ -152,4 +154,28 @@ test('a full disk is said, and what was typed can be saved later', async ({ page
   await free();
   await save(page);
   await expect(button(page, 'Golden memory: Lake days')).toBeVisible();
+});
+
+test('a draft of the title does not hide a story that a merge brought', async ({ page }) => {
+  const summer = { seasonYear: 2025, memoryStory: 'Old story' };
+  await startWith(page, { summers: [summer] }, '/memory/form?year=2025');
+  await fillIn(page, { Title: 'Drafted' });
+  await expect.poll(() => storedText(page)).toContain('Drafted');
+  await page.goto('/');
+  const newer = { ...summer, memoryStory: 'Their story', updatedAt: '2025-07-05T10:00:00.000Z' };
+  await offerBackup(page, backupOf({ summers: [newer] }));
+  await tap(page, 'Merge');
+  await openTab(page, 'This Summer');
+  await tap(page, /^Golden memory/);
+  await expect(field(page, 'Title')).toHaveValue('Drafted');
+  await expect(field(page, 'Story')).toHaveValue('Their story');
+});
+
+test('an idea tapped again gives back the title that it replaced', async ({ page }) => {
+  await startWith(page, {}, '/milestone/form');
+  await fillIn(page, { Date: '2021-02-02', Title: 'My own words' });
+  for (const title of ['First steps', 'My own words']) {
+    await tap(page, 'First steps');
+    await expect(field(page, 'Title')).toHaveValue(title);
+  }
 });

@@ -134,3 +134,21 @@ test('an editor left open does not undo a merge', async ({ page }) => {
   await openTab(page, 'This Summer');
   await expect(texts(page)).toHaveText(['Picnic by the river', 'Swim', 'Stargaze']);
 });
+
+test('two quick deletions are undone one after the other', async ({ page }) => {
+  for (const text of ['Picnic', 'Swim']) {
+    await tap(page, `Edit “${text}”`);
+    await tap(page, `Delete “${text}”`);
+  }
+  await expect(texts(page)).toHaveText(['Stargaze']);
+  await tap(page, 'Undo');
+  await expect(texts(page)).toHaveText(['Swim', 'Stargaze']);
+  await tap(page, 'Undo');
+  await expect(texts(page)).toHaveText(['Picnic', 'Swim', 'Stargaze']);
+});
+
+test('an emptied intention keeps its words', async ({ page }) => {
+  await startEditing(page, 'Swim', '');
+  await tap(page, 'Edit “Stargaze”');
+  await expect(texts(page)).toHaveText(['Picnic', 'Swim']);
+});

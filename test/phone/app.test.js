@@ -109,6 +109,26 @@ test('typing, and keeping its draft, draw nothing outside the form', async () =>
   expect(asked).toHaveBeenCalled();
 });
 
+test('a double tap on Export does not also agree to its notice', async () => {
+  async function touch(name, timeStamp) {
+    const currentTarget = screen.getByRole('button', { name });
+    fireEvent.press(currentTarget, {
+      currentTarget,
+      timeStamp,
+      nativeEvent: { pageX: 90, pageY: 400 },
+    });
+    await settle();
+  }
+  await startAgain();
+  await addMaya();
+  await tap('Settings', TAB);
+  await touch('Export backup', 1000);
+  await touch('I understand', 1180);
+  expect(phone.shared).toEqual([]);
+  await touch('I understand', 3000);
+  expect(phone.shared).toHaveLength(1);
+});
+
 test('a field’s message is spoken', async () => {
   await startAgain();
   await tap('Add a child');

@@ -2,7 +2,7 @@ import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { OnTopContext } from '../../hooks/useOverlay';
-import { readFrom } from './focus';
+import { readFrom } from './readFrom';
 
 /**
  * What every sheet, dialog and viewer shares: it holds the focus, a screen reader begins at the ref

@@ -7,6 +7,7 @@ import { useLargeText } from '../../hooks/useTextScale';
 import { usePalette } from '../../hooks/usePalette';
 import { COLUMN, GUTTER, RADIUS } from '../../utils/tokens';
 import Layer from './Layer';
+import { takeTap } from './taps';
 import Type from './Type';
 
 const entrance = (from) => ({
@@ -35,7 +36,7 @@ export default function Panel({ title, floating, staysOnTap, actions, onDismiss,
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={() => staysOnTap || onDismiss()}
+          onPress={(event) => !staysOnTap && takeTap(event) && onDismiss()}
           style={styles.scrim}
         />
       </Animated.View>

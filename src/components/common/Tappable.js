@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useWording } from '../../hooks/useWording';
-import { noteTap } from './focus';
+import { takeTap } from './taps';
 
 const DRAG_DISTANCE = 12;
 
@@ -24,9 +24,7 @@ export default function Tappable({
   function press(event) {
     const wasDragged = Math.abs(event?.nativeEvent?.pageX - downAt.current) > DRAG_DISTANCE;
     downAt.current = undefined;
-    if (wasDragged) return;
-    noteTap(event?.currentTarget);
-    onPress();
+    if (!wasDragged && takeTap(event)) onPress();
   }
 
   return (

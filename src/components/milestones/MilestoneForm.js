@@ -31,6 +31,7 @@ export default function MilestoneForm({ child, milestone, year }) {
     id: milestoneDraftId(ids),
     childId: child.id,
     saved: { date, title, note },
+    alwaysKept: milestone ? [] : ['date'],
   });
   const { attempt, fieldOf } = useAction();
   const finish = useLeaveGuard(draft);
@@ -39,7 +40,7 @@ export default function MilestoneForm({ child, milestone, year }) {
 
   async function save() {
     await draft.saveWith((values) => saveMilestone(app, { ...ids, ...values }));
-    say('milestones.saved');
+    say('milestones.saved', { values: chapter });
   }
 
   async function remove() {
@@ -60,10 +61,7 @@ export default function MilestoneForm({ child, milestone, year }) {
         max={today}
         {...fieldOf(draft, 'date')}
       />
-      <Hint
-        icon="book-outline"
-        message={t('milestones.goesIn', { index: chapter.index, year: chapter.year })}
-      />
+      <Hint icon="book-outline" message={t('milestones.goesIn', chapter)} />
       <IdeaChips months={monthsOld(child.birthDate, day)} {...fieldOf(draft, 'title')} />
       <TextField label={t('milestones.titleField')} {...fieldOf(draft, 'title')} />
       <TextField label={t('milestones.note')} height={130} {...fieldOf(draft, 'note')} />

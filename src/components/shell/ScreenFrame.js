@@ -5,13 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnTopContext, OverlayContext, useOverlayStack } from '../../hooks/useOverlay';
 import { usePalette } from '../../hooks/usePalette';
 import { useSnack } from '../../hooks/useSnack';
-import { lastTappedControl, readFrom } from '../common/focus';
+import { readFrom } from '../common/readFrom';
+import { lastTappedControl } from '../common/taps';
 import Snackbar from './Snackbar';
 
-function CurrentSnack() {
+function CurrentSnack({ atTop }) {
   const snack = useSnack((state) => state.snack);
   const isFocused = useIsFocused();
-  return isFocused && snack ? <Snackbar snack={snack} /> : null;
+  return isFocused && snack ? <Snackbar snack={snack} atTop={atTop} /> : null;
 }
 
 /**
@@ -55,7 +56,7 @@ export default function ScreenFrame({ children }) {
             </OnTopContext>
           </View>
         ))}
-        <CurrentSnack />
+        <CurrentSnack atTop={isCovered} />
       </View>
     </OverlayContext>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../hooks/usePalette';
-import { hush, sayFailure } from '../../hooks/useSnack';
+import { hush, sayEarlier, sayFailure } from '../../hooks/useSnack';
 import { GUTTER, RADIUS, SHADOW, TOUCH } from '../../utils/tokens';
 import Announcement from '../common/Announcement';
 import Tappable from '../common/Tappable';
@@ -16,7 +16,8 @@ const SHOWN_WITH_UNDO_MS = 12_000;
 const ABOVE_TABS = 140;
 const ABOVE_KEYBOARD = 88;
 
-export default function Snackbar({ snack }) {
+/** `atTop` keeps it off the buttons of a sheet. */
+export default function Snackbar({ snack, atTop }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -29,10 +30,10 @@ export default function Snackbar({ snack }) {
   }, [snack]);
 
   // An undo that fails can be tried again.
-  const undo = () => snack.undo().then(hush, (error) => sayFailure(error, snack.undo));
+  const undo = () => snack.undo().then(sayEarlier, (error) => sayFailure(error, snack.undo));
 
   return (
-    <View style={[styles.place, { bottom }]}>
+    <View style={[styles.place, atTop ? { top: insets.top + 8 } : { bottom }]}>
       <View style={[styles.bar, { backgroundColor: palette.text }]}>
         <View style={styles.message}>
           <Announcement tone="background" message={t(snack.key, snack.values)} />

@@ -8,7 +8,10 @@ import { rewordIntention } from '../../services/intentions';
 import RoundButton from '../common/RoundButton';
 import TextField from '../common/TextField';
 
-/** Saves whenever the parent turns away. Words that cannot be saved wait as a draft. */
+/**
+ * Saves whenever the parent turns away. Words that cannot be saved wait as a draft, and an emptied
+ * field leaves the intention as it was.
+ */
 export default function IntentionEditor({ intention, childId, onDone, onDelete }) {
   const { t } = useTranslation();
   const app = useApp();
@@ -16,9 +19,13 @@ export default function IntentionEditor({ intention, childId, onDone, onDelete }
   const draft = useDraft({ id: draftIds.intention(id), childId, saved: { text } });
   const { run, fieldOf } = useAction();
 
-  // Saving untouched words again could undo what a merge has brought meanwhile.
-  const save = () =>
-    !draft.isUnsaved() || run(() => draft.saveWith((values) => rewordIntention(app, id, values)));
+  function save() {
+    if (!draft.values.text.trim()) draft.discard();
+    // Saving untouched words again could undo what a merge has brought meanwhile.
+    if (!draft.isUnsaved()) return true;
+    return run(() => draft.saveWith((values) => rewordIntention(app, id, values)));
+  }
+
   const finish = async () => (await save()) && onDone();
   useLastChance(save);
 

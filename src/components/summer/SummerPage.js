@@ -45,7 +45,7 @@ export default function SummerPage({ child, year, children }) {
       data={milestones}
       renderItem={renderItem}
       initialNumToRender={3}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       renderScrollComponent={clearOfKeyboard}
       contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + GUTTER }]}
       ListHeaderComponent={

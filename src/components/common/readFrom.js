@@ -3,14 +3,6 @@ import { AccessibilityInfo } from 'react-native';
 // A phone mounts a view a little after React has committed it.
 const MOUNT_MS = 250;
 
-let lastTapped = null;
-
-export function noteTap(control) {
-  lastTapped = control;
-}
-
-export const lastTappedControl = () => lastTapped;
-
 /** Brings a screen reader to `view`. Returns the function that calls it off. */
 export function readFrom(view) {
   const timer = setTimeout(() => {
