@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 12,
   },
   side: { minHeight: TOUCH, minWidth: 66, justifyContent: 'center' },
   title: { flexGrow: 1 },

@@ -60,7 +60,7 @@ export default function ChapterList({ child, onSearch }) {
       icon="add"
       label={t('milestones.add')}
       onPress={openMilestoneForm}
-      style={!largeText && styles.floating}
+      style={largeText ? styles.inline : styles.floating}
     />
   );
 
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 8,
   },
+  inline: { marginVertical: 8 },
   floating: {
     position: 'absolute',
     right: GUTTER,
