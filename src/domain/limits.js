@@ -1,5 +1,6 @@
 export const SUMMER_COUNT = 18;
 export const MAX_INTENTIONS = 12;
+export const isSummerFull = (intentions) => intentions.length >= MAX_INTENTIONS;
 export const KEPT_PHOTO = { maxEdge: 2048, quality: 0.85 };
 
 /** The longest text of each field, in Unicode code points after trimming. */

@@ -1,10 +1,19 @@
 import { readIntentionForm } from '../domain/forms';
-import { MAX_INTENTIONS } from '../domain/limits';
+import { isSummerFull, MAX_INTENTIONS } from '../domain/limits';
 import { findById, nextOrder, withoutId, withRecord } from '../utils/lists';
 import { Refusal } from '../utils/refusal';
 import { draftIds } from './drafts';
 import { created, edited, mustFind, summerToEdit } from './editing';
 import { removeWithUndo } from './undo';
+
+const ofSummer = (intentions, summerId) =>
+  intentions.filter((intention) => intention.summerId === summerId);
+
+function refuseIfFull(siblings) {
+  if (isSummerFull(siblings)) {
+    throw new Refusal('intentions.full', { values: { max: MAX_INTENTIONS } });
+  }
+}
 
 /** `typed` says that the text comes from the add field, whose draft it then clears. */
 export async function addIntention({ journal, device }, { childId, year, typed, ...values }) {
@@ -12,11 +21,9 @@ export async function addIntention({ journal, device }, { childId, year, typed, 
   const suggestionKey = values.suggestionKey ?? null;
   await journal.change((state) => {
     const summer = summerToEdit(device, state, childId, year);
-    const siblings = state.intentions.filter((intention) => intention.summerId === summer.id);
+    const siblings = ofSummer(state.intentions, summer.id);
     if (suggestionKey && siblings.some((other) => other.suggestionKey === suggestionKey)) return {};
-    if (siblings.length >= MAX_INTENTIONS) {
-      throw new Refusal('intentions.full', { values: { max: MAX_INTENTIONS } });
-    }
+    refuseIfFull(siblings);
     const intention = created(device, {
       summerId: summer.id,
       text,
@@ -51,4 +58,12 @@ export const rewordIntention = ({ journal }, id, values) =>
   });
 
 export const removeIntention = (app, id) =>
-  removeWithUndo(app, { list: 'intentions', id, draftId: draftIds.intention(id) });
+  removeWithUndo(app, {
+    list: 'intentions',
+    id,
+    draftId: draftIds.intention(id),
+    beforeUndo({ summerId }, { left, now }) {
+      // A summer that a merge took past the limit may have its own back.
+      if (!isSummerFull(ofSummer(left, summerId))) refuseIfFull(ofSummer(now, summerId));
+    },
+  });

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_INTENTIONS } from '../../domain/limits';
+import { isSummerFull, MAX_INTENTIONS } from '../../domain/limits';
 import { useIntentions } from '../../hooks/useChild';
 import { useOverlay } from '../../hooks/useOverlay';
 import Announcement from '../common/Announcement';
@@ -20,7 +20,7 @@ export default function IntentionsCard({ child, summer }) {
   const navigation = useNavigation();
   const intentions = useIntentions(child, summer.year);
   const [editedId, setEditedId] = useState(null);
-  const isFull = intentions.length >= MAX_INTENTIONS;
+  const isFull = isSummerFull(intentions);
 
   useEffect(() => navigation.addListener('blur', () => setEditedId(null)), [navigation]);
 
