@@ -47,13 +47,10 @@ export async function restoreSetAside(app) {
   await dropAdopted(app);
 }
 
-/** Erases the journals that `isMeant` picks, with those that they had adopted. */
-export async function eraseSetAside(app, isMeant = () => true) {
-  await app.journal.change((state) => {
-    const ids = state.setAside
-      .filter(isMeant)
-      .flatMap(({ id, copy }) => [id, ...(copy?.adopted ?? [])]);
-    return { adopted: adopting(state, ids) };
-  });
+/** Erases one entry of `setAside`, with the journals that it had adopted. */
+export async function eraseSetAside(app, { id, copy }) {
+  await app.journal.change((state) => ({
+    adopted: adopting(state, [id, ...(copy?.adopted ?? [])]),
+  }));
   await dropAdopted(app);
 }

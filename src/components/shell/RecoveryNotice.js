@@ -38,7 +38,7 @@ export default function RecoveryNotice() {
       confirm: t('recovery.erase'),
       danger: true,
     });
-    if (agreed) await eraseSetAside(app, (other) => other === journal);
+    if (agreed) await eraseSetAside(app, journal);
   }
 
   return (

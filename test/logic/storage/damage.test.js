@@ -108,7 +108,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 
       test('erasing leaves no trace', async () => {
         const newer = children();
-        await eraseSetAside(app);
+        await eraseSetAside(app, stateOf(app).setAside[0]);
         expect(phone.find('Marisol')).toEqual([]);
         await expectOnly(newer);
       });
@@ -145,8 +145,21 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await restoreSetAside(app);
     expect(stateOf(app).setAside).toMatchObject([{ reason: 'wiped', copy: null }]);
     expectStillThere(raw);
-    await eraseSetAside(app);
+    await eraseSetAside(app, stateOf(app).setAside[0]);
     expect(phone.files()).toEqual({});
+  });
+
+  test('erasing one set-aside journal leaves another to be restored', async () => {
+    phone.wipeStorage();
+    app = await reopened(phone);
+    await raise(phone, app, 'Noor');
+    await app.journal.settle();
+    phone.wipeStorage();
+    app = await reopened(phone);
+    await eraseSetAside(app, stateOf(app).setAside[1]);
+    expect(phone.find('Noor')).toEqual([]);
+    await restoreSetAside(app);
+    await expectOnly(family);
   });
 
   test('a restored journal survives wipe after wipe', async () => {
@@ -192,7 +205,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       expect(children()).toEqual(family);
       phone.heal();
       await expect(addChildNamed(app, 'Noor')).rejects.toMatchObject({ key: 'errors.unreadable' });
-      await expect(eraseSetAside(app)).rejects.toMatchObject({ key: 'errors.unreadable' });
+      await expect(eraseSetAside(app, { id: '1-earlier' })).rejects.toMatchObject({
+        key: 'errors.unreadable',
+      });
       await app.journal.settle();
       expect(phone.writes).toEqual([]);
       app = await reopened(phone);

@@ -77,7 +77,7 @@ const damaged = newChildAfter((phone) =>
   ),
 );
 const restore = ({ app }) => restoreSetAside(app);
-const erase = ({ app }) => eraseSetAside(app);
+const erase = ({ app }) => eraseSetAside(app, app.journal.store.getState().setAside[0]);
 
 /** `removes` and `adds` are words that only the old, or only the new, journal holds. */
 export const OPERATIONS = {

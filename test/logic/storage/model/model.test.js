@@ -84,7 +84,7 @@ async function createWalk(platform, dice) {
     }
     wiped = false;
     await restoreSetAside(app);
-    await eraseSetAside(app);
+    for (const entry of stateOf(app).setAside) await eraseSetAside(app, entry);
     expectOneOf([...candidates, ...mayBeCopied.map(asCopied)]);
     return settle();
   }
