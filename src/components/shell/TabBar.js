@@ -27,12 +27,11 @@ const ROLES = Platform.select({
 
 function useIsGrown() {
   const today = useToday();
-  return useJournal((state) => {
-    const child = shownChildIn(state);
-    if (!child) return false;
-    const { summer, lastYear } = calendarFor(child.birthDate, state.settings.hemisphere, today);
-    return summer(lastYear).phase === 'past';
-  });
+  const birthDate = useJournal((state) => shownChildIn(state)?.birthDate);
+  const hemisphere = useJournal((state) => state.settings.hemisphere);
+  if (!birthDate) return false;
+  const { summer, lastYear } = calendarFor(birthDate, hemisphere, today);
+  return summer(lastYear).phase === 'past';
 }
 
 function Tab({ icon, label, isOpen, onPress }) {
