@@ -3,11 +3,11 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 
+import { localDay } from '../domain/days';
+import { clamp } from '../utils/lists';
+
 // Every day has a noon, whereas a change of clocks can skip its midnight.
 const noonOf = (day) => dayjs(`${day}T12:00`);
-const dayOf = (date) => dayjs(date).format('YYYY-MM-DD');
-const earlier = (one, other) => (one < other ? one : other);
-const later = (one, other) => (one > other ? one : other);
 
 /**
  * Makes `children`, the face of a date field, open the system's date picker: a dialog on Android,
@@ -28,14 +28,15 @@ export function DateInput({
 }) {
   const [spinning, setSpinning] = useState(false);
 
-  const shownDay = earlier(later(value ?? max, min), max);
+  // The picker throws on crossed limits, as when a birth date is still tomorrow in this zone.
+  const earliest = min < max ? min : max;
+  const shownDay = clamp(value ?? max, earliest, max);
   const picker = {
     mode: 'date',
     value: noonOf(shownDay).toDate(),
-    // The picker throws on crossed limits, as when a birth date is still tomorrow in this zone.
-    minimumDate: noonOf(earlier(min, max)).startOf('day').toDate(),
+    minimumDate: noonOf(earliest).startOf('day').toDate(),
     maximumDate: noonOf(max).endOf('day').toDate(),
-    onValueChange: (_event, date) => onChange(dayOf(date)),
+    onValueChange: (_event, date) => onChange(localDay(date)),
   };
 
   function handlePress() {

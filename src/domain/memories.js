@@ -11,6 +11,8 @@ export const memoryOf = ({ memoryTitle, memoryStory, photoPath } = BLANK_MEMORY)
 export const hasMemory = (summer) =>
   Boolean(summer && (summer.memoryTitle || summer.memoryStory || summer.photoPath));
 
+export const seasonKey = (childId, seasonYear) => `${seasonYear} ${childId}`;
+
 export const findSummer = (summers, childId, year) =>
   summers.find((summer) => summer.childId === childId && summer.seasonYear === year);
 

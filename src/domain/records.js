@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { seasonKey } from './memories';
 import { RECORD_LISTS, Settings, STORED_SCHEMAS } from './schemas';
 
 const STORED_LISTS = Object.keys(STORED_SCHEMAS);
@@ -40,7 +41,7 @@ export function findMisfit(records, changed = RECORD_LISTS) {
       if (link && !parentIds.has(record[link])) return { fault: 'orphan', list, position };
       if (
         list === 'summers' &&
-        seasons.add(`${record.seasonYear} ${record.childId}`).size === position
+        seasons.add(seasonKey(record.childId, record.seasonYear)).size === position
       ) {
         return { fault: 'duplicateSummer', list, position };
       }

@@ -1,13 +1,11 @@
 import { stampAfter } from '../days';
-import { hasMemory, memoryOf } from '../memories';
+import { hasMemory, memoryOf, seasonKey } from '../memories';
 import { FIELDS } from '../schemas';
 import { idsBeside } from './ids';
 import { byId, differIn, listAfter, newerSide } from './versions';
 
 const WORDS = Object.keys(FIELDS.memory);
 const SIDES = ['local', 'incoming'];
-
-export const seasonKey = (childId, seasonYear) => `${seasonYear} ${childId}`;
 
 const comparingMemories = (isSamePhoto) => (a, b) =>
   !differIn(WORDS, a, b) && isSamePhoto(a.photoPath, b.photoPath);

@@ -1,8 +1,7 @@
 import { nextOrder } from '../../utils/lists';
-import { hasMemory } from '../memories';
+import { hasMemory, seasonKey } from '../memories';
 import { idsBeside } from './ids';
 import { mergeJournals } from './index';
-import { seasonKey } from './summers';
 import { byId, newerSide } from './versions';
 
 // Where two memories of one summer meet and no parent is asked to choose, both are kept.

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/lists';
 import milestoneIdeas from './milestoneIdeas.json';
 import suggestions from './suggestions.json';
 
@@ -24,7 +25,7 @@ function closestFirst(catalog, language, ageInMonths) {
   const { entries, oldestAge } = CATALOGS[catalog];
   const texts = TEXTS[language]()[catalog];
   // A child born in midsummer is less than zero months old at that summer's start.
-  const age = Math.min(Math.max(Math.floor(ageInMonths / 12), 0), oldestAge);
+  const age = clamp(Math.floor(ageInMonths / 12), 0, oldestAge);
   const distance = (entry) => Math.abs(bestMonth(entry) - ageInMonths);
 
   return entries
